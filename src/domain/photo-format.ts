@@ -1,0 +1,18 @@
+import type { Size } from './geometry';
+
+export const PHOTO_EXTENSIONS = {
+  jpeg: 'jpg',
+  png: 'png',
+  webp: 'webp',
+  heic: 'heic',
+  avif: 'avif',
+} as const;
+
+export type PhotoFormat = keyof typeof PHOTO_EXTENSIONS;
+
+/** What a photo's header says. The size is the upright one. */
+export interface PhotoHeader extends Size {
+  format: PhotoFormat;
+  /** When the shutter fired, in milliseconds since 1970, if the file says. */
+  takenAt: number | null;
+}

@@ -1,0 +1,10 @@
+/** Decodes an sRGB value from 0 to 1 into linear light. */
+export function toLinear(encoded: number): number {
+  'worklet';
+  return encoded <= 0.04045 ? encoded / 12.92 : ((encoded + 0.055) / 1.055) ** 2.4;
+}
+
+export function toEncoded(linear: number): number {
+  'worklet';
+  return linear <= 0.0031308 ? linear * 12.92 : 1.055 * linear ** (1 / 2.4) - 0.055;
+}
