@@ -1,0 +1,2 @@
+// Node has the `crypto.getRandomValues` that this package installs on phones.
+export {};
