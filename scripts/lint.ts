@@ -1,0 +1,5 @@
+import { staticChecks } from './checks/static';
+import { runSteps } from './checks/step';
+import { main } from './main';
+
+main(() => runSteps(staticChecks, 2));
