@@ -52,9 +52,22 @@ export function atOnce(max: number): MiddlewareHandler {
   };
 }
 
-export const smallBody = bodyLimit({
+function tooLarge(): Failure {
+  return new Failure(413, `A request may be at most ${MAX_REQUEST_BYTES / 1024 ** 2} MB.`);
+}
+
+const countBody = bodyLimit({
   maxSize: MAX_REQUEST_BYTES,
-  onError() {
-    throw new Failure(413, `A request may be at most ${MAX_REQUEST_BYTES / 1024 ** 2} MB.`);
+  onError(c) {
+    c.header('Connection', 'close');
+    throw tooLarge();
   },
 });
+
+/** Hono's limit opens the body's stream, which spoils the connection for the next request. */
+export const smallBody: MiddlewareHandler = (c, next) => {
+  const declared = c.req.header('content-length');
+  if (declared === undefined) return countBody(c, next);
+  if (Number(declared) > MAX_REQUEST_BYTES) throw tooLarge();
+  return next();
+};

@@ -32,6 +32,8 @@ export function connectModel(config: Config): AskModel {
     baseURL: config.MODEL_BASE_URL,
     apiKey: config.MODEL_API_KEY,
     maxRetries: 0,
+    // The photos go to the configured address or nowhere.
+    fetchOptions: { redirect: 'error' },
     // Left unset, these are read from OPENAI_* variables, and a debug log would hold the request.
     organization: null,
     project: null,
