@@ -23,8 +23,9 @@ function explain(error: unknown): Failure {
     return new Failure(502, 'The model provider could not be reached.');
   }
   if (!(error instanceof APIError)) return providerFailure(undefined);
-  const wait = Number(error.headers?.get('retry-after'));
-  return providerFailure(error.status, wait > 0 ? wait : undefined);
+  const { status, headers } = error as APIError;
+  const wait = Number(headers?.get('retry-after'));
+  return providerFailure(status, wait > 0 ? wait : undefined);
 }
 
 export function connectModel(config: Config): AskModel {

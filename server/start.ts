@@ -19,10 +19,12 @@ export async function startBackend(
 ): Promise<Backend> {
   const config = readConfig(env);
   const limits = await openLimits(config);
+  const app = createApp(config, limits, log);
+  const listener = getRequestListener(app.fetch, { overrideGlobalObjects: false });
   const server = createServer(
     // An upload that the app has given up on must not hold a place.
     { requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 5000 },
-    getRequestListener(createApp(config, limits, log).fetch, { overrideGlobalObjects: false }),
+    (request, response) => void listener(request, response),
   );
 
   await once(server.listen(config.PORT, config.HOST), 'listening').catch((error: Error) => {

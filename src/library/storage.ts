@@ -25,16 +25,19 @@ export async function storageUse({ db }: Library): Promise<CollectionUsage[]> {
   const rows = await db
     .selectFrom('collection')
     .select(['id', 'name'])
-    .select(({ selectFrom }) => [
-      selectFrom('photo')
+    .select((eb) => [
+      eb
+        .selectFrom('photo')
         .select(({ fn }) => fn.sum<number>('bytes').as('sum'))
         .whereRef('collectionId', '=', 'collection.id')
         .as('photos'),
-      selectFrom('audioNote')
+      eb
+        .selectFrom('audioNote')
         .select(({ fn }) => fn.sum<number>('bytes').as('sum'))
         .whereRef('collectionId', '=', 'collection.id')
         .as('audio'),
-      selectFrom('delivery')
+      eb
+        .selectFrom('delivery')
         .select(({ fn }) => fn.sum<number>('totalBytes').as('sum'))
         .whereRef('collectionId', '=', 'collection.id')
         .where('status', '=', 'done')
@@ -66,16 +69,18 @@ function unused(db: Db): SelectQueryBuilder<Tables, 'candidate' | 'slot' | 'prod
     .where(sql<boolean>`json_extract(product.sizePhoto, '$.candidateId') IS NOT candidate.id`)
     .whereRef('slot.selectedId', '!=', 'candidate.id')
     .where('slot.skipReason', 'is', null)
-    .where(({ not, or, exists, selectFrom }) =>
-      not(
-        or([
-          exists(
-            selectFrom('reference')
+    .where((eb) =>
+      eb.not(
+        eb.or([
+          eb.exists(
+            eb
+              .selectFrom('reference')
               .select('reference.id')
               .whereRef('reference.photoId', '=', 'candidate.photoId'),
           ),
-          exists(
-            selectFrom('slot as user')
+          eb.exists(
+            eb
+              .selectFrom('slot as user')
               .select('user.id')
               .whereRef('user.referencePhotoId', '=', 'candidate.photoId'),
           ),

@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Paths } from 'expo-file-system';
 
+export { PermissionStatus } from 'expo';
 export const { RecordingPresets } = jest.requireActual<typeof import('expo-audio')>(
   '../../node_modules/expo-audio/src/RecordingConstants',
 );

@@ -1,6 +1,7 @@
 import {
   AudioModule,
   getRecordingPermissionsAsync,
+  PermissionStatus,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -83,7 +84,7 @@ function follow(recorder: AudioRecorder, onProgress: (progress: Progress) => voi
 }
 
 export const microphone: Microphone = {
-  isDenied: async () => (await getRecordingPermissionsAsync()).status === 'denied',
+  isDenied: async () => (await getRecordingPermissionsAsync()).status === PermissionStatus.DENIED,
 
   async allow() {
     if ((await getRecordingPermissionsAsync()).canAskAgain) {
