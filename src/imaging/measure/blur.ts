@@ -1,5 +1,6 @@
+import { clamp } from '@/domain/geometry';
 import type { Pixels } from '@/domain/pixels';
-import { mean } from '@/domain/statistics';
+import { mean, sum } from '@/domain/statistics';
 
 /** The long span, in steps of the short one. */
 const SPAN = 4;
@@ -42,9 +43,30 @@ function changes(smooth: Int16Array, { width, height }: Pixels, step: number): [
   return [short, long];
 }
 
-export function rawBlur(tiles: Pixels[]): number[][][] {
-  return tiles.map((tile) => {
+/** The deviation of the Gaussian edge whose short and long changes have this ratio. */
+function widthFor(ratio: number): number {
+  const spread = clamp(SPAN * ratio, 1.02, 2.7) ** (8 / 3);
+  return Math.sqrt((SPAN * SPAN - spread) / (3 * (spread - 1)));
+}
+
+/**
+ * How wide the edges in the tiles are, in pixels. It compares the change over a short span with
+ * that over a long one, so contrast and exposure cancel. Shake blurs one direction only, so the
+ * worst of four counts as much as their mean.
+ */
+export function edgeWidth(tiles: Pixels[]): number | null {
+  const byTile = tiles.map((tile) => {
     const smooth = smoothGreen(tile);
-    return [1, tile.width, tile.width + 1, tile.width - 1].map((s) => changes(smooth, tile, s));
+    return [1, tile.width, tile.width + 1, tile.width - 1].map((step) =>
+      changes(smooth, tile, step),
+    );
   });
+  const ratios = [0, 1, 2, 3].map((direction) => {
+    const sums = byTile.map((directions) => directions[direction]!);
+    // Each tile's ratio, weighted by its contrast squared.
+    const weighted = sum(sums.map(([short, long]) => (short * long) ** 0.25));
+    return weighted / sum(sums.map(([, long]) => Math.sqrt(long)));
+  });
+  const ratio = (mean(ratios) + Math.min(...ratios)) / 2;
+  return Number.isFinite(ratio) ? widthFor(ratio) : null;
 }

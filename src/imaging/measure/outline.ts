@@ -40,5 +40,10 @@ export function boxOf(blob: Blob, grid: Cells, contrast: Uint8Array): Rect {
   const top = blob.top * CELL + inset(blob.top, 0, false, 1);
   const right = (blob.right + 1) * CELL - inset(blob.right, columns - 1, true, -1);
   const bottom = (blob.bottom + 1) * CELL - inset(blob.bottom, rows - 1, false, -1);
-  return { x: left / width, y: top / height, w: (right - left) / width, h: (bottom - top) / height };
+  return {
+    x: left / width,
+    y: top / height,
+    w: (right - left) / width,
+    h: (bottom - top) / height,
+  };
 }

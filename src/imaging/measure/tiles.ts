@@ -33,7 +33,7 @@ export function chooseTiles({ subject, cells, evidence }: Survey, source: Size):
   const start = (index: number, count: number, length: number, side: number): number =>
     clamp(Math.round(((index + 0.5) / count) * length - side / 2), 0, length - side) / length;
   return best
-    .filter(({ cell }) => evidence.strength[cell]! > 1)
+    .filter(({ cell, score }) => score > 0 && (subject !== null || evidence.strength[cell]! > 1))
     .sort((a, b) => b.score - a.score)
     .slice(0, TILES)
     .map(({ cell }) => ({
