@@ -1,0 +1,4 @@
+import type { ListenForKeys } from './types';
+
+/** Phones have no shortcuts. */
+export const listenForKeys: ListenForKeys = () => () => undefined;
