@@ -5,7 +5,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Column, Row, useWide } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { ThemeContext, themedStyles, themes, useTheme } from './theme';
 import { space, TARGET } from './tokens';
@@ -59,7 +59,6 @@ export function Screen(props: Props): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const wide = useWide();
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
   const safe = {
     paddingTop: insets.top,
@@ -102,18 +101,20 @@ export function Screen(props: Props): ReactNode {
         ) : (
           <View style={[column, styles.body]}>{children}</View>
         )}
-        {Boolean(footer) && (
-          <View style={styles.footer}>
-            <Row
-              gap="sm"
-              wrap
-              style={[styles.column, styles.buttons, wide && styles.narrowButtons]}
-            >
-              {footer}
-            </Row>
-          </View>
-        )}
+        {Boolean(footer) && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Buttons that stay under the thumb, below content that scrolls. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <Row gap="sm" wrap style={[styles.column, styles.buttons]}>
+        {children}
+      </Row>
     </View>
   );
 }
@@ -126,6 +127,5 @@ const useStyles = themedStyles((theme) => ({
   body: { flex: 1 },
   content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm, gap: space.xl },
   footer: { borderTopWidth: 1, borderColor: theme.line },
-  buttons: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  narrowButtons: { maxWidth: WIDTHS.form },
+  buttons: { maxWidth: WIDTHS.form, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -1,0 +1,1 @@
+export { ProductsTab as default } from '@/features/collections/products-tab';

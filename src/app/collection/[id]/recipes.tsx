@@ -1,0 +1,1 @@
+export { RecipesTab as default } from '@/features/collections/recipes-tab';

@@ -1,0 +1,1 @@
+export { ReferencesTab as default } from '@/features/collections/references-tab';

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { isExportable, viewsLeft } from '@/domain/status';
+import { count } from '@/domain/text';
+import { listBatches } from '@/library/batches';
+import type { Product } from '@/library/model';
+import { deleteProduct, renameProduct } from '@/library/products';
+import { getProduct } from '@/library/queries';
+import { askName } from '@/parts/ask-name';
+import { Loaded } from '@/parts/loaded';
+import { StatusBadge } from '@/parts/product-summary';
+import { routes } from '@/parts/routes';
+import { useAction } from '@/parts/use-action';
+import { useLibraryQuery } from '@/parts/use-library-query';
+import { useRouteId } from '@/parts/use-route-id';
+import { Button, IconButton } from '@/ui/button';
+import { confirm, showMenu } from '@/ui/dialogs';
+import { ProgressBar } from '@/ui/feedback';
+import { Column, Row, useWide } from '@/ui/layout';
+import { Group, ListRow, Section } from '@/ui/list';
+import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SlotCard } from './slot-card';
+
+export function ProductScreen(): ReactNode {
+  const query = useLibraryQuery(getProduct, useRouteId());
+  return <Loaded query={query}>{(product) => <ProductPage product={product} />}</Loaded>;
+}
+
+function ProductPage({ product }: { product: Product }): ReactNode {
+  const { id, name, status, progress, slots, batchId, collectionId } = product;
+  const wide = useWide();
+  const batches = useLibraryQuery(listBatches, collectionId).data;
+  const siblings = batches?.find((batch) => batch.id === batchId)?.productIds ?? [];
+  const next = siblings[siblings.indexOf(id) + 1];
+  const back = routes.collection(collectionId);
+
+  const rename = useAction(async (library) => {
+    const newName = await askName('Rename product', name);
+    if (newName !== null) await renameProduct(library, id, newName);
+  });
+  const remove = useAction(async (library) => {
+    const text = 'Its photos, recordings and exports are deleted from this device.';
+    if (!(await confirm({ title: `Delete ${name}?`, text, action: 'Delete', danger: true })))
+      return;
+    await deleteProduct(library, id);
+    goBack(back);
+  });
+  const openMenu = (): void =>
+    showMenu(name, [
+      { title: 'Rename', icon: Pencil, onPress: rename.run },
+      { title: 'Delete', icon: Trash, danger: true, onPress: remove.run },
+    ]);
+
+  return (
+    <Screen
+      title={name}
+      back={back}
+      width="page"
+      actions={<IconButton label="More" icon={Ellipsis} onPress={openMenu} />}
+      footer={
+        <>
+          <Button
+            grow
+            kind={isExportable(status) ? 'primary' : 'secondary'}
+            label="Prepare listing"
+            disabled={!slots.some((slot) => slot.selected)}
+            onPress={() => router.navigate(routes.listing(id))}
+          />
+          {next && (
+            <Button
+              icon={ChevronRight}
+              label="Next product"
+              onPress={() => router.replace(routes.product(next))}
+            />
+          )}
+        </>
+      }
+    >
+      <Column gap="md">
+        <Row gap="sm" wrap justify="space-between">
+          <StatusBadge status={status} />
+          <Text
+            variant="small"
+            colour="muted"
+          >{`${viewsLeft(progress)} · ${progress.done}/${progress.total}`}</Text>
+        </Row>
+        <ProgressBar label="Views done" {...progress} />
+        <Group>
+          <ListRow
+            icon={LayoutGrid}
+            title="Whole batch"
+            detail={`${count(Math.max(1, siblings.length), 'product')} on one board: shoot, import and export together`}
+            onPress={() => router.navigate(routes.board(batchId))}
+          />
+        </Group>
+      </Column>
+      <Row gap="md" wrap align="stretch">
+        {slots.map((slot) => (
+          <Column key={slot.id} style={{ width: wide ? '49%' : '100%' }}>
+            <SlotCard slot={slot} collectionId={collectionId} />
+          </Column>
+        ))}
+      </Row>
+      <Section title="Audio notes">{null /*AUDIO*/}</Section>
+    </Screen>
+  );
+}
