@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { space, TARGET } from '@/ui/tokens';
 import { Touch } from '@/ui/touch';
-import { CollectionIdContext } from './collection-id';
+import { CollectionIdContext } from '@/parts/collection-tab';
 import { useCollectionMenu } from './collection-menu';
 
 const TABS: [CollectionTab, string][] = [

@@ -17,9 +17,8 @@ import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { Text } from '@/ui/text';
 import { Touch } from '@/ui/touch';
-import { useCollectionId } from './collection-id';
+import { TabPage, useCollectionId } from '@/parts/collection-tab';
 import { NoRecipe } from './no-recipe';
-import { TabPage } from './tab-page';
 
 export function ProductsTab(): ReactNode {
   const id = useCollectionId();

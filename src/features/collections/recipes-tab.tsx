@@ -16,9 +16,8 @@ import { confirm, showMenu } from '@/ui/dialogs';
 import { Grid } from '@/ui/grid';
 import { Row } from '@/ui/layout';
 import { Group, ListRow } from '@/ui/list';
-import { useCollectionId } from './collection-id';
+import { TabPage, useCollectionId } from '@/parts/collection-tab';
 import { NoRecipe } from './no-recipe';
-import { TabPage } from './tab-page';
 
 export function RecipesTab(): ReactNode {
   const id = useCollectionId();

@@ -23,8 +23,7 @@ import { Button } from '@/ui/button';
 import { confirm, promptText, showMenu } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/feedback';
 import { Grid } from '@/ui/grid';
-import { useCollectionId } from './collection-id';
-import { TabPage } from './tab-page';
+import { TabPage, useCollectionId } from '@/parts/collection-tab';
 
 export function ReferencesTab(): ReactNode {
   const id = useCollectionId();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Column } from '@/ui/layout';
 import { Footer, useInView } from '@/ui/screen';
 
@@ -16,4 +16,11 @@ export function TabPage({
       {Boolean(footer) && <Footer>{footer}</Footer>}
     </Column>
   );
+}
+
+/** A tab that was not opened by its address has no route parameters, so the layout passes the id. */
+export const CollectionIdContext = createContext('');
+
+export function useCollectionId(): string {
+  return use(CollectionIdContext);
 }
