@@ -2,7 +2,7 @@ const ios = require('jest-expo/ios/jest-preset');
 
 /** Packages that publish ES modules only, which Jest cannot load as they are. */
 const ES_MODULES =
-  'kysely|nanoid|fast-check|pure-rand|hono|@hono|@noble|immer|lucide-react-native|fflate';
+  'kysely|p-limit|yocto-queue|culori|nanoid|fast-check|pure-rand|hono|@hono|@noble|immer|lucide-react-native|fflate';
 
 const swc = [
   '@swc/jest',

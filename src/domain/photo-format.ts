@@ -16,3 +16,10 @@ export interface PhotoHeader extends Size {
   /** When the shutter fired, in milliseconds since 1970, if the file says. */
   takenAt: number | null;
 }
+
+export const MAX_PHOTO_BYTES = 150_000_000;
+
+/** Only JPEG can be decoded at a fraction of its size, so only JPEG may be larger. */
+export function maxMegapixels(format: PhotoFormat): number {
+  return format === 'jpeg' ? 210 : 64;
+}

@@ -1,9 +1,9 @@
 import { cropSize } from './crop';
 import type { Edit, Look } from './edit';
-import type { Rect, Size } from './geometry';
+import { chain, outOf, type Affine, type Rect, type Size } from './geometry';
 import type { Dimension } from './size-photo';
 import { outputSize } from './sizing';
-import type { Turn } from './turn';
+import { frameToSource, type Turn } from './turn';
 
 /** All that fixes a picture's pixels, given its original. Equal plans give equal pictures. */
 export interface RenderPlan {
@@ -37,4 +37,10 @@ export function planPicture(source: Size, edit: Edit, crop: Rect, longEdge: numb
     dimensions: [],
     size: { width, height },
   };
+}
+
+/** Maps pixels of the picture to fractions of the source. */
+export function pictureToSource({ source, turn, crop, size }: RenderPlan): Affine {
+  'worklet';
+  return chain([1 / size.width, 0, 0, 1 / size.height, 0, 0], outOf(crop), frameToSource(source, turn));
 }

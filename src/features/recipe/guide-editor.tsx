@@ -4,6 +4,7 @@ import { fitInside, type Rect } from '@/domain/geometry';
 import { ASPECTS, type ViewRatio } from '@/domain/ratio';
 import type { Picture } from '@/library/pictures';
 import { aspectOfPicture, PhotoView } from '@/parts/photo-view';
+import { RectButtons } from '@/parts/rect-buttons';
 import { RectEditor } from '@/parts/rect-editor';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -31,6 +32,7 @@ export function GuideEditor({ picture, ratio, rect, onChange }: Props): ReactNod
         {picture && <PhotoView picture={picture} fit="cover" style={StyleSheet.absoluteFill} />}
         <RectEditor label="Guide rectangle" size={size} rect={rect} onCommit={onChange} />
       </View>
+      <RectButtons rect={rect} onChange={onChange} />
       <Text variant="small" colour="muted">
         Drag the corners around the product.
       </Text>

@@ -1,19 +1,22 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid';
 import { StorageFullError } from '@/domain/errors';
-import type { FileContent, FileEntry, FileLink, Files, IncomingFile, LocalFile } from './types';
+import { fillFile } from './fill-file';
+import type { FileEntry, FileLink, Files, IncomingFile, LocalFile } from './types';
 
 const ROOT = 'library';
+const WITH_PARENTS = { intermediates: true, idempotent: true };
 /** How iOS and Android word a full disk. Neither gives JavaScript a code for it. */
 const DISK_FULL = /ENOSPC|no space left|(isn.t|not) enough space|out of space/i;
 
-/** Wraps what the host handed over: here, the URI of a temporary file. */
+/** Wraps what the host handed over: here, a URI. */
 export function incomingFile(body: LocalFile['body'], name: string): IncomingFile {
   const file = new File(body as string);
   return {
     ...localFile(file, name),
     discard() {
-      if (file.exists) file.delete();
+      // Android's document picker gives a content: URI, which is the maker's own file and no copy.
+      if (file.uri.startsWith('file:') && file.exists) file.delete();
     },
   };
 }
@@ -41,21 +44,26 @@ function localFile(file: File, name: string): LocalFile {
   };
 }
 
-// iOS moves the app's container on update, so the root is looked up on every use.
-const fileAt = (path: string): File => new File(Paths.document, ROOT, path);
-const folderAt = (path: string): Directory => new Directory(Paths.document, ROOT, path);
-
-async function fill(file: File, content: FileContent): Promise<void> {
-  if ('body' in content) return new File(content.body as string).copy(file);
-  file.create();
-  const handle = file.open(FileMode.WriteOnly);
-  try {
-    const chunks = content instanceof Uint8Array ? [content] : content;
-    for await (const chunk of chunks) await handle.writeBytes(chunk);
-  } finally {
-    handle.close();
-  }
+// expo-file-system's own joining leaves `[`, `]` and `|` as they are, which Android's parser refuses.
+function uriOf(parts: string[]): string {
+  const escaped = [ROOT, ...parts.filter(Boolean)].map(encodeURIComponent);
+  return Paths.document.uri.replace(/\/?$/, '/') + escaped.join('/');
 }
+
+const fileAt = (path: string): File => new File(uriOf(path.split('/')));
+const folderAt = (path: string): Directory => new Directory(uriOf(path.split('/')));
+const parentOf = (path: string): Directory => new Directory(uriOf(path.split('/').slice(0, -1)));
+
+let hasWritten = false;
+
+/** The folder of files being written. What is in it at launch was left by a run that died. */
+function drafts(): Directory {
+  const folder = new Directory(Paths.cache, 'drafts');
+  if (!hasWritten && folder.exists) folder.delete();
+  hasWritten = true;
+  return folder;
+}
+
 
 function walk(folder: Directory, prefix: string): FileEntry[] {
   return folder.list().flatMap((entry) => {
@@ -72,22 +80,21 @@ export const files: Files = {
 
   // Native writes are not atomic, so the file is made in the cache and then moved into place.
   async write(path, content) {
-    const draftName = `draft-${nanoid()}`;
+    const folder = drafts();
+    const draft = new File(folder, nanoid());
     try {
-      const target = fileAt(path);
-      const draft = new File(Paths.cache, draftName);
-      await fill(draft, content);
-      target.parentDirectory.create({ intermediates: true, idempotent: true });
-      await draft.move(target, { overwrite: true });
+      folder.create(WITH_PARENTS);
+      await fillFile(draft, content);
+      parentOf(path).create(WITH_PARENTS);
+      await draft.move(fileAt(path), { overwrite: true });
     } catch (error) {
-      const draft = new File(Paths.cache, draftName);
       if (draft.exists) draft.delete();
       throw DISK_FULL.test(String(error)) ? new StorageFullError({ cause: error }) : error;
     }
   },
 
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, ROOT, path));
+    const { exists, isDirectory } = Paths.info(uriOf(path.split('/')));
     if (exists) (isDirectory ? folderAt(path) : fileAt(path)).delete();
   },
 

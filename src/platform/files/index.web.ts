@@ -2,6 +2,8 @@ import { StorageFullError } from '@/domain/errors';
 import type { FileContent, FileEntry, FileLink, Files, IncomingFile, LocalFile } from './types';
 
 const ROOT = 'library';
+/** Chromium lists the swap file of a write in progress beside its target. */
+const SWAP_FILE = '.crswap';
 
 /** Wraps what the host handed over: here, a `File` or `Blob`. */
 export function incomingFile(body: LocalFile['body'], name: string): IncomingFile {
@@ -50,6 +52,11 @@ async function unlessMissing<T>(work: () => Promise<T>): Promise<T | null> {
   }
 }
 
+/** A file exists, empty, from the start of its first write. */
+function isWritten({ size }: { size: number }): boolean {
+  return size > 0;
+}
+
 /** The browser writes to a swap file, and puts it in place when the stream closes. */
 async function fill(handle: FileSystemFileHandle, content: FileContent): Promise<void> {
   const stream = await handle.createWritable();
@@ -67,6 +74,7 @@ async function fill(handle: FileSystemFileHandle, content: FileContent): Promise
 async function walk(folder: FileSystemDirectoryHandle, prefix: string): Promise<FileEntry[]> {
   const found: Promise<FileEntry[] | null>[] = [];
   for await (const entry of folder.values()) {
+    if (entry.name.endsWith(SWAP_FILE)) continue;
     const path = prefix ? `${prefix}/${entry.name}` : entry.name;
     found.push(
       unlessMissing(async () =>
@@ -74,7 +82,7 @@ async function walk(folder: FileSystemDirectoryHandle, prefix: string): Promise<
       ),
     );
   }
-  return (await Promise.all(found)).flatMap((entries) => entries ?? []);
+  return (await Promise.all(found)).flatMap((entries) => entries ?? []).filter(isWritten);
 }
 
 export const files: Files = {
@@ -82,8 +90,7 @@ export const files: Files = {
     unlessMissing(async () => {
       const [folder, name] = await locate(path);
       const file = await (await folder.getFileHandle(name)).getFile();
-      // A file exists, empty, from the start of its first write.
-      return file.size > 0 ? incomingFile(file, name) : null;
+      return isWritten(file) ? incomingFile(file, name) : null;
     }),
 
   async write(path, content) {

@@ -23,7 +23,7 @@ export type FileContent = Uint8Array | LocalFile | AsyncIterable<Uint8Array>;
 
 /** A folder of the app's own. Paths are relative to it, with `/` between their parts. */
 export interface Files {
-  /** Null when the file is missing. */
+  /** Null when the file is missing. Store no empty file: in browsers it counts as missing. */
   open(path: string): Promise<LocalFile | null>;
   /** Creates missing folders. The file appears whole or not at all; a full disk is a `StorageFullError`. */
   write(path: string, content: FileContent): Promise<void>;

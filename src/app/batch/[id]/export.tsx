@@ -1,0 +1,1 @@
+export { ExportBatchScreen as default } from '@/features/export/export-screen';

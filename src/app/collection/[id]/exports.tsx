@@ -1,0 +1,1 @@
+export { ExportsTab as default } from '@/features/deliveries/exports-tab';

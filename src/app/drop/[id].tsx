@@ -1,0 +1,1 @@
+export { DropScreen as default } from '@/features/deliveries/delivery-screen';

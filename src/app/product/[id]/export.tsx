@@ -1,0 +1,1 @@
+export { ExportProductScreen as default } from '@/features/export/export-screen';
