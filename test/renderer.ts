@@ -76,6 +76,9 @@ export const testRenderer: Renderer = {
       })),
     );
     const paper = sharp({ create: { ...sheet.size, channels: 3, background: 'white' } });
-    return encodeJpeg(encoderOf(paper.composite([...pictures, ...overlayOf(sheet.size, sheet.marks)])), sheet);
+    return encodeJpeg(
+      encoderOf(paper.composite([...pictures, ...overlayOf(sheet.size, sheet.marks)])),
+      sheet,
+    );
   },
 };

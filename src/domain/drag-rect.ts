@@ -20,7 +20,12 @@ export function dragCorner(from: Rect, corner: Corner, by: Point, shape: number 
     w = Math.min((w + h * shape) / 2, roomX, roomY * shape);
     h = w / shape;
   }
-  return { x: corner.x > 0 ? from.x : from.x + from.w - w, y: corner.y > 0 ? from.y : from.y + from.h - h, w, h };
+  return {
+    x: corner.x > 0 ? from.x : from.x + from.w - w,
+    y: corner.y > 0 ? from.y : from.y + from.h - h,
+    w,
+    h,
+  };
 }
 
 export function scaleRect(rect: Rect, factor: number): Rect {

@@ -42,5 +42,9 @@ export function planPicture(source: Size, edit: Edit, crop: Rect, longEdge: numb
 /** Maps pixels of the picture to fractions of the source. */
 export function pictureToSource({ source, turn, crop, size }: RenderPlan): Affine {
   'worklet';
-  return chain([1 / size.width, 0, 0, 1 / size.height, 0, 0], outOf(crop), frameToSource(source, turn));
+  return chain(
+    [1 / size.width, 0, 0, 1 / size.height, 0, 0],
+    outOf(crop),
+    frameToSource(source, turn),
+  );
 }

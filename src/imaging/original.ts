@@ -52,7 +52,11 @@ async function eachSample<T>(
   }
 }
 
-export function readSamples(open: Open, samples: Sample[], signal?: AbortSignal): Promise<Pixels[]> {
+export function readSamples(
+  open: Open,
+  samples: Sample[],
+  signal?: AbortSignal,
+): Promise<Pixels[]> {
   return eachSample(open, samples, (pixels) => pixels, signal);
 }
 

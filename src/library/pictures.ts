@@ -12,7 +12,7 @@ import type { LocalFile } from '@/platform/files/types';
 import type { Library } from './library';
 import type { Candidate, Photo, Slot } from './model';
 
-export const PICTURE_EDGES = { thumbnail: 480, preview: 1600 } as const;
+export const PICTURE_EDGES = { thumbnail: 480, preview: 1600, closeUp: 4096 } as const;
 export type PictureSize = keyof typeof PICTURE_EDGES;
 
 /** A photo as a screen shows it. */

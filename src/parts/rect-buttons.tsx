@@ -14,8 +14,15 @@ import { Row } from '@/ui/layout';
 const STEP = 0.02;
 
 /** Does by taps what a `RectEditor` does by dragging. */
-export function RectButtons({ rect, onChange }: { rect: Rect; onChange: (rect: Rect) => unknown }): ReactNode {
-  const move = (x: number, y: number): unknown => onChange(slideInside({ ...rect, x: rect.x + x, y: rect.y + y }));
+export function RectButtons({
+  rect,
+  onChange,
+}: {
+  rect: Rect;
+  onChange: (rect: Rect) => unknown;
+}): ReactNode {
+  const move = (x: number, y: number): unknown =>
+    onChange(slideInside({ ...rect, x: rect.x + x, y: rect.y + y }));
   return (
     <Row justify="center" wrap>
       <IconButton label="Nudge left" icon={ArrowLeft} onPress={() => move(-STEP, 0)} />
@@ -23,7 +30,11 @@ export function RectButtons({ rect, onChange }: { rect: Rect; onChange: (rect: R
       <IconButton label="Nudge down" icon={ArrowDown} onPress={() => move(0, STEP)} />
       <IconButton label="Nudge right" icon={ArrowRight} onPress={() => move(STEP, 0)} />
       <IconButton label="Smaller" icon={Minimize} onPress={() => onChange(scaleRect(rect, 0.95))} />
-      <IconButton label="Larger" icon={Maximize} onPress={() => onChange(scaleRect(rect, 1 / 0.95))} />
+      <IconButton
+        label="Larger"
+        icon={Maximize}
+        onPress={() => onChange(scaleRect(rect, 1 / 0.95))}
+      />
     </Row>
   );
 }

@@ -43,7 +43,11 @@ export function RectEditor({ label, size, rect, shape = null, onCommit }: Props)
       'worklet';
       const { from, corner } = grab.get();
       const by = { x: translationX / size.width, y: translationY / size.height };
-      live.set(corner ? dragCorner(from, corner, by, shape) : slideInside({ ...from, x: from.x + by.x, y: from.y + by.y }));
+      live.set(
+        corner
+          ? dragCorner(from, corner, by, shape)
+          : slideInside({ ...from, x: from.x + by.x, y: from.y + by.y }),
+      );
     },
     onDeactivate: () => {
       'worklet';
@@ -52,12 +56,23 @@ export function RectEditor({ label, size, rect, shape = null, onCommit }: Props)
   });
   const box = useAnimatedStyle(() => {
     const now = live.get();
-    return { left: now.x * size.width, top: now.y * size.height, width: now.w * size.width, height: now.h * size.height };
+    return {
+      left: now.x * size.width,
+      top: now.y * size.height,
+      width: now.w * size.width,
+      height: now.h * size.height,
+    };
   });
 
   return (
     <GestureDetector gesture={pan}>
-      <View accessible role="img" aria-label={label} collapsable={false} style={[StyleSheet.absoluteFill, styles.area]}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, styles.area]}
+      >
         <Animated.View style={[styles.box, box]}>
           {CORNERS.map((corner, index) => (
             <View key={index} style={[styles.corner, corner]} />
@@ -77,6 +92,11 @@ const CORNERS = [
 
 const styles = StyleSheet.create({
   area: { overflow: 'hidden' },
-  box: { position: 'absolute', borderWidth: 1, borderColor: 'white', boxShadow: '0 0 0 2000px rgba(0, 0, 0, 0.55)' },
+  box: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderColor: 'white',
+    boxShadow: '0 0 0 2000px rgba(0, 0, 0, 0.55)',
+  },
   corner: { position: 'absolute', width: 22, height: 22, borderColor: 'white' },
 });

@@ -18,7 +18,11 @@ export function ExportsTab(): ReactNode {
   return (
     <TabPage>
       {ids.length === 0 ? (
-        <EmptyState icon={Package} title="Nothing exported yet" text="Open a product, prepare its listing and export it. Every export is kept here." />
+        <EmptyState
+          icon={Package}
+          title="Nothing exported yet"
+          text="Open a product, prepare its listing and export it. Every export is kept here."
+        />
       ) : (
         <Grid items={ids} minWidth={340} render={(id) => <DeliveryRow id={id} />} />
       )}
@@ -32,7 +36,10 @@ function DeliveryRow({ id }: { id: string }): ReactNode {
     <Group>
       <ListRow
         title={delivery?.productName ?? 'Export'}
-        detail={delivery && `${formatMoment(delivery.createdAt)}\n${count(delivery.files.length, 'file')} · ${formatBytes(delivery.totalBytes)}`}
+        detail={
+          delivery &&
+          `${formatMoment(delivery.createdAt)}\n${count(delivery.files.length, 'file')} · ${formatBytes(delivery.totalBytes)}`
+        }
         leading={<FileThumbnail file={delivery?.files[0]} />}
         onPress={() => router.navigate(routes.delivery(id))}
       />

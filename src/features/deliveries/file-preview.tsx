@@ -25,14 +25,33 @@ function useContent(file: DeliveryFile): UseQueryResult<{ opened: LocalFile; tex
     structuralSharing: false,
     async queryFn() {
       const opened = await openDelivered(library, file);
-      return { opened, text: file.kind === 'notes' ? strFromU8(await opened.read(0, opened.size)) : '' };
+      return {
+        opened,
+        text: file.kind === 'notes' ? strFromU8(await opened.read(0, opened.size)) : '',
+      };
     },
   });
 }
 
-function FileImage({ file, alt, style }: { file: DeliveryFile; alt: string; style: ImageStyle }): ReactNode {
+function FileImage({
+  file,
+  alt,
+  style,
+}: {
+  file: DeliveryFile;
+  alt: string;
+  style: ImageStyle;
+}): ReactNode {
   const uri = useFileUri(useContent(file).data?.opened);
-  return <Image alt={alt} source={uri} recyclingKey={file.id} cachePolicy="memory" style={[{ borderRadius: radius.photo }, style]} />;
+  return (
+    <Image
+      alt={alt}
+      source={uri}
+      recyclingKey={file.id}
+      cachePolicy="memory"
+      style={[{ borderRadius: radius.photo }, style]}
+    />
+  );
 }
 
 export function FileThumbnail({ file }: { file: DeliveryFile | undefined }): ReactNode {
@@ -45,14 +64,26 @@ export function FilePreview({ file, close }: { file: DeliveryFile; close: () => 
   const { data, error } = useContent(file);
   const share = useAction(async (library) => {
     const mimeType = file.kind === 'notes' ? 'text/plain' : 'image/jpeg';
-    const send = await prepareShare({ name: file.name, mimeType, content: await openDelivered(library, file) });
+    const send = await prepareShare({
+      name: file.name,
+      mimeType,
+      content: await openDelivered(library, file),
+    });
     await send();
   });
   return (
-    <Sheet title={file.name} onClose={close} footer={<Button grow kind="primary" icon={Share} label="Share" onPress={share.run} />}>
+    <Sheet
+      title={file.name}
+      onClose={close}
+      footer={<Button grow kind="primary" icon={Share} label="Share" onPress={share.run} />}
+    >
       {error && <Notice tone="danger" text={messageOf(error)} />}
       {file.width && file.height ? (
-        <FileImage file={file} alt={file.name} style={{ width: '100%', aspectRatio: file.width / file.height }} />
+        <FileImage
+          file={file}
+          alt={file.name}
+          style={{ width: '100%', aspectRatio: file.width / file.height }}
+        />
       ) : (
         <Text selectable>{data?.text}</Text>
       )}

@@ -37,7 +37,12 @@ interface Job {
 
 async function productJob(library: Library, id: string): Promise<Job> {
   const product = await getProduct(library, id);
-  return { name: product.name, products: [product], waiting: [], remembered: await lastExportOptions.get(library) };
+  return {
+    name: product.name,
+    products: [product],
+    waiting: [],
+    remembered: await lastExportOptions.get(library),
+  };
 }
 
 async function batchJob(library: Library, id: string): Promise<Job> {
@@ -51,11 +56,17 @@ async function batchJob(library: Library, id: string): Promise<Job> {
 }
 
 export function ExportProductScreen(): ReactNode {
-  return <Loaded query={useLibraryQuery(productJob, useRouteId())}>{(job) => <Options {...job} />}</Loaded>;
+  return (
+    <Loaded query={useLibraryQuery(productJob, useRouteId())}>
+      {(job) => <Options {...job} />}
+    </Loaded>
+  );
 }
 
 export function ExportBatchScreen(): ReactNode {
-  return <Loaded query={useLibraryQuery(batchJob, useRouteId())}>{(job) => <Options {...job} />}</Loaded>;
+  return (
+    <Loaded query={useLibraryQuery(batchJob, useRouteId())}>{(job) => <Options {...job} />}</Loaded>
+  );
 }
 
 function Options({ name, products, waiting, remembered }: Job): ReactNode {
@@ -65,35 +76,78 @@ function Options({ name, products, waiting, remembered }: Job): ReactNode {
   const unfinished = products.find(({ status }) => !isExportable(status));
   const start = useAction(async (library) => {
     await lastExportOptions.set(library, options);
-    const { runId } = await withProgress('Exporting', (job) => runExport(library, products, options, job));
+    const runId = await withProgress('Exporting', (job) =>
+      runExport(library, products, options, job),
+    );
     router.replace(routes.drop(runId));
   });
   return (
     <Screen
       title="Export"
       subtitle={name}
-      footer={<Button grow kind="primary" label={`Export ${count(images.length, 'photo')}`} disabled={images.length === 0} busy={start.busy} onPress={start.run} />}
+      footer={
+        <Button
+          grow
+          kind="primary"
+          label={`Export ${count(images.length, 'photo')}`}
+          disabled={images.length === 0}
+          busy={start.busy}
+          onPress={start.run}
+        />
+      }
     >
       <Row gap="sm" wrap>
         {images.slice(0, SHOWN).map(({ slotId, picture }) => (
           <Tile key={slotId} picture={picture} fit="contain" style={{ width: '31%' }} />
         ))}
       </Row>
-      {unfinished && <Notice tone="warn" text={`${viewsLeft(unfinished.progress)}. Only views with a selected photo are exported.`} />}
+      {unfinished && (
+        <Notice
+          tone="warn"
+          text={`${viewsLeft(unfinished.progress)}. Only views with a selected photo are exported.`}
+        />
+      )}
       <Column gap="xs">
-        <Choice label="Longest edge" options={EDGES} value={options.maxEdge} onChange={(maxEdge) => setOptions({ ...options, maxEdge })} />
-        <Text variant="small" colour="muted">{`JPEG at quality ${JPEG_QUALITY}, in sRGB, with no location data.`}</Text>
-        {limited > 0 && <Notice text={`${count(limited, 'photo')} will be smaller: photos are never enlarged.`} />}
+        <Choice
+          label="Longest edge"
+          options={EDGES}
+          value={options.maxEdge}
+          onChange={(maxEdge) => setOptions({ ...options, maxEdge })}
+        />
+        <Text
+          variant="small"
+          colour="muted"
+        >{`JPEG at quality ${JPEG_QUALITY}, in sRGB, with no location data.`}</Text>
+        {limited > 0 && (
+          <Notice text={`${count(limited, 'photo')} will be smaller: photos are never enlarged.`} />
+        )}
       </Column>
       <Group>
-        <ToggleRow title="Contact sheet" detail="Every view on one labelled page" on={options.sheet} onChange={(sheet) => setOptions({ ...options, sheet })} />
-        <ToggleRow title="Setup notes" detail="Lighting, sizes and skipped views" on={options.notes} onChange={(notes) => setOptions({ ...options, notes })} />
+        <ToggleRow
+          title="Contact sheet"
+          detail="Every view on one labelled page"
+          on={options.sheet}
+          onChange={(sheet) => setOptions({ ...options, sheet })}
+        />
+        <ToggleRow
+          title="Setup notes"
+          detail="Lighting, sizes and skipped views"
+          on={options.notes}
+          onChange={(notes) => setOptions({ ...options, notes })}
+        />
       </Group>
       {waiting.length > 0 && (
         <Section title="Not ready, so left out">
           <Group>
             {waiting.map(({ id, name: title, progress }) => (
-              <ListRow key={id} title={title} detail={progress.done === progress.total ? 'Every view is skipped' : viewsLeft(progress)} onPress={() => router.push(routes.product(id))} />
+              <ListRow
+                key={id}
+                title={title}
+                detail={
+                  progress.done === progress.total ? 'Every view is skipped' : viewsLeft(progress)
+                }
+                onPress={() => router.push(routes.product(id))}
+              />
             ))}
           </Group>
         </Section>

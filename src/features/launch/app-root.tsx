@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { messageOf } from '@/domain/errors';
 import type { Library } from '@/library/library';
-import { keepMeasuring } from '@/library/measurements';
 import { resumeImport } from '@/parts/importing';
 import { LibraryProvider } from '@/parts/library-context';
 import { screenLayout } from '@/parts/screen-scope';
@@ -58,7 +57,6 @@ function Launch({ opening }: { opening: Opening }): ReactNode {
 function Studio({ library }: { library: Library }): ReactNode {
   const { ground, isDark } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
-  useEffect(() => keepMeasuring(library), [library]);
   useEffect(() => void resumeImport(library).catch(showError), [library]);
   return (
     <LibraryProvider library={library}>

@@ -22,7 +22,7 @@ import { Button, IconButton } from '@/ui/button';
 import { confirm, showMenu } from '@/ui/dialogs';
 import { ProgressBar } from '@/ui/feedback';
 import { Column, Row, useWide } from '@/ui/layout';
-import { Group, ListRow, Section } from '@/ui/list';
+import { Group, ListRow } from '@/ui/list';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SlotCard } from './slot-card';
@@ -107,7 +107,6 @@ function ProductPage({ product }: { product: Product }): ReactNode {
           </Column>
         ))}
       </Row>
-      <Section title="Audio notes">{null /*AUDIO*/}</Section>
     </Screen>
   );
 }

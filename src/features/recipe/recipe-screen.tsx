@@ -15,7 +15,6 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/feedback';
 import { Section } from '@/ui/list';
 import { goBack, Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { ViewCard } from './view-card';
 
@@ -126,13 +125,6 @@ function RecipeEditor({ recipe, isNew }: Props): ReactNode {
         error={problemWith(lightingNotesSchema, draft.lightingNotes)}
         onChangeText={(notes) => change((next) => (next.lightingNotes = notes))}
       />
-      <Section title="Audio reminders">
-        {
-          isNew ? (
-            <Text colour="muted">Save the recipe, then open it to record reminders.</Text>
-          ) : null /*AUDIO*/
-        }
-      </Section>
     </Screen>
   );
 }

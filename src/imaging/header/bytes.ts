@@ -26,7 +26,9 @@ export function damaged(cause?: unknown): UnreadablePhotoError {
 
 /** For a decoder's failure on a file whose header was sound. */
 export function undecodable(cause: unknown): never {
-  throw new UnreadablePhotoError('The picture in it is damaged, or this device cannot decode it.', { cause });
+  throw new UnreadablePhotoError('The picture in it is damaged, or this device cannot decode it.', {
+    cause,
+  });
 }
 
 export function textAt(bytes: Uint8Array, offset: number, length: number): string {

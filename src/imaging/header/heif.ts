@@ -23,7 +23,7 @@ function cursorOn(bytes: Uint8Array, from = 0): (width: number) => number {
 
 function boxesIn(bytes: Uint8Array): IsoBox[] {
   const boxes: IsoBox[] = [];
-  for (let at = 0; at + 8 <= bytes.length; ) {
+  for (let at = 0; at + 8 <= bytes.length;) {
     const length = viewOf(bytes).getUint32(at);
     if (length < 8) throw damaged();
     boxes.push({ type: textAt(bytes, at + 4, 4), body: bytes.subarray(at + 8, at + length) });
@@ -43,7 +43,7 @@ function need(boxes: IsoBox[], type: string): Uint8Array {
 }
 
 async function readMeta(file: Reader): Promise<IsoBox[]> {
-  for (let at = 0; ; ) {
+  for (let at = 0; ;) {
     const head = await file.take(at, 16);
     const short = viewOf(head).getUint32(0);
     const length = short === 1 ? cursorOn(head, 8)(8) : short;
@@ -66,7 +66,9 @@ function readProperties(meta: IsoBox[]): { own: IsoBox[]; all: IsoBox[] } {
   const next = cursorOn(ipma, 4);
   for (let items = next(4); items > 0; items--) {
     const id = next(ipma[0] ? 4 : 2);
-    const indices = Array.from({ length: next(1) }, () => (wide ? next(2) & 0x7fff : next(1) & 0x7f));
+    const indices = Array.from({ length: next(1) }, () =>
+      wide ? next(2) & 0x7fff : next(1) & 0x7f,
+    );
     if (id === primary) return { own: indices.flatMap((index) => all[index - 1] ?? []), all };
   }
   throw damaged();

@@ -19,7 +19,7 @@ export interface Segment {
 /** The segments before the pixels. The last is the start of the first scan. */
 export async function readSegments(file: Reader): Promise<Segment[]> {
   const segments: Segment[] = [];
-  for (let at = 2; segments.at(-1)?.marker !== START_OF_SCAN; ) {
+  for (let at = 2; segments.at(-1)?.marker !== START_OF_SCAN;) {
     const head = await file.take(at, 4);
     const marker = head[1]!;
     // Padding and stray bytes between segments are passed over, as libjpeg does.
@@ -44,7 +44,11 @@ async function hasEnd(file: Reader, scanAt: number): Promise<boolean> {
   for (let end = file.size; end > scanAt + 1; end -= TAIL - 1) {
     const start = Math.max(scanAt, end - TAIL);
     const tail = await file.take(start, end - start);
-    for (let at = tail.lastIndexOf(END_OF_IMAGE); at > 0; at = tail.lastIndexOf(END_OF_IMAGE, at - 1)) {
+    for (
+      let at = tail.lastIndexOf(END_OF_IMAGE);
+      at > 0;
+      at = tail.lastIndexOf(END_OF_IMAGE, at - 1)
+    ) {
       if (tail[at - 1] === 0xff) return true;
     }
   }
@@ -58,7 +62,10 @@ export async function readJpeg(file: Reader, checkSize: (size: Size) => void): P
 
   const frame = segments.find(({ marker }) => FRAMES.includes(marker));
   if (!frame) throw damaged();
-  const stored = { width: viewOf(frame.body).getUint16(3), height: viewOf(frame.body).getUint16(1) };
+  const stored = {
+    width: viewOf(frame.body).getUint16(3),
+    height: viewOf(frame.body).getUint16(1),
+  };
   checkSize(stored);
   if (!(await hasEnd(file, segments.at(-1)!.at))) throw cutShort();
 

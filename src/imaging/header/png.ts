@@ -21,7 +21,7 @@ export async function readPng(file: Reader, checkSize: (size: Size) => void): Pr
   checkSize(png.stored);
 
   const tagsAt: number[] = [];
-  for (let at = 8, type = ''; type !== 'IEND'; ) {
+  for (let at = 8, type = ''; type !== 'IEND';) {
     const head = await file.take(at, 8);
     const length = viewOf(head).getUint32(0);
     type = textAt(head, 4, 4);

@@ -87,7 +87,10 @@ export async function probe(file: Readable): Promise<PhotoHeader> {
  * Reads a file with its orientation and profile hidden. Decoders differ in which of the two they
  * apply and when, so none is given the chance, and the renderer applies both.
  */
-export async function readBare(file: Readable, header: FullHeader): Promise<Uint8Array<ArrayBuffer>> {
+export async function readBare(
+  file: Readable,
+  header: FullHeader,
+): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = await file.read(0, file.size);
   for (const at of header.tagsAt) bytes.set(UNKNOWN_TAG, at);
   return bytes;

@@ -22,7 +22,7 @@ export async function readWebp(file: Reader, checkSize: (size: Size) => void): P
   const end = viewOf(await file.take(4, 4)).getUint32(0, true) + 8;
   if (end > file.size) throw cutShort();
 
-  for (let at = 12; at + 8 <= end; ) {
+  for (let at = 12; at + 8 <= end;) {
     const head = await file.take(at, 8);
     const length = viewOf(head).getUint32(4, true);
     const type = textAt(head, 0, 4);

@@ -3,11 +3,14 @@ import { joinBytes } from '../header/bytes';
 const ascii = (text: string): number[] => Array.from(text, (letter) => letter.charCodeAt(0));
 const word = (value: number): number[] => [24, 16, 8, 0].map((shift) => (value >> shift) & 255);
 const fixed = (values: number[]): number[] => values.flatMap((n) => word(Math.round(n * 65536)));
-const typed = (type: string, ...body: number[][]): number[] => [ascii(type), word(0), ...body].flat();
+const typed = (type: string, ...body: number[][]): number[] =>
+  [ascii(type), word(0), ...body].flat();
 
 const D50 = [0.9642, 1, 0.8249];
 /** Bradford's adaptation from D65 to D50. */
-const ADAPTATION = [1.04788, 0.02292, -0.05022, 0.02959, 0.99048, -0.01707, -0.00925, 0.01508, 0.75168];
+const ADAPTATION = [
+  1.04788, 0.02292, -0.05022, 0.02959, 0.99048, -0.01707, -0.00925, 0.01508, 0.75168,
+];
 const SRGB_CURVE = [2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045];
 
 function localised(text: string): number[] {
@@ -33,7 +36,11 @@ function makeProfile(name: string, red: number[], green: number[], blue: number[
   const table = word(tags.length);
   const bodies: number[] = [];
   for (const [tag, body] of tags) {
-    table.push(...ascii(tag), ...word(132 + 12 * tags.length + bodies.length), ...word(body.length));
+    table.push(
+      ...ascii(tag),
+      ...word(132 + 12 * tags.length + bodies.length),
+      ...word(body.length),
+    );
     bodies.push(...body, ...new Array<number>(-body.length & 3).fill(0));
   }
   const header = new Uint8Array(128);

@@ -15,7 +15,11 @@ import { drawMarks } from '../software/draw-marks';
 import { paintPixels } from '../software/paint';
 import type { Jpeg, Sample, SheetCell } from '../types';
 
-function decode(bytes: Uint8Array<ArrayBuffer>, header: FullHeader, samples: Sample[]): Promise<Bitmap> {
+function decode(
+  bytes: Uint8Array<ArrayBuffer>,
+  header: FullHeader,
+  samples: Sample[],
+): Promise<Bitmap> {
   if (header.format === 'jpeg') return decodeJpeg(bytes, header.stored, scaleFor(header, samples));
   return header.format === 'heic' ? decodeHeic(bytes) : decodeWhole(bytes);
 }
@@ -31,7 +35,10 @@ function opener(blob: Blob): Open {
 }
 
 /** A canvas's memory is otherwise only freed when the garbage collector comes round. */
-async function withCanvas<T>(context: OffscreenCanvasRenderingContext2D, use: () => Promise<T>): Promise<T> {
+async function withCanvas<T>(
+  context: OffscreenCanvasRenderingContext2D,
+  use: () => Promise<T>,
+): Promise<T> {
   try {
     return await use();
   } finally {
@@ -57,7 +64,9 @@ async function contactSheet(title: string, cells: SheetCell[]): Promise<Jpeg> {
     context.putImageData(imageDataOf(pixels!), box.x, box.y);
   }
   drawMarks(context, sheet.marks);
-  return withCanvas(context, () => encodeJpeg((quality) => encodeCanvas(context.canvas, quality), sheet));
+  return withCanvas(context, () =>
+    encodeJpeg((quality) => encodeCanvas(context.canvas, quality), sheet),
+  );
 }
 
 function imageDataOf({ data, width, height }: Pixels): ImageData {
@@ -66,7 +75,8 @@ function imageDataOf({ data, width, height }: Pixels): ImageData {
 
 /** What a worker does for the page. */
 export const jobs = {
-  render: (blob: Blob, plans: JpegPlan[]): Promise<Jpeg[]> => renderPlans(opener(blob), paint, plans),
+  render: (blob: Blob, plans: JpegPlan[]): Promise<Jpeg[]> =>
+    renderPlans(opener(blob), paint, plans),
   sample: (blob: Blob, samples: Sample[]): Promise<Pixels[]> => readSamples(opener(blob), samples),
   contactSheet,
 };

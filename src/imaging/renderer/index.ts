@@ -23,7 +23,8 @@ function opener(file: LocalFile): Open {
   return async () => {
     const { format, width, height } = await probe(file);
     // Skia has no HEIC or AVIF decoder, and cannot decode at a smaller size.
-    if (format !== 'heic' && format !== 'avif' && width * height <= MAX_DECODED_PIXELS) return decode(file);
+    if (format !== 'heic' && format !== 'avif' && width * height <= MAX_DECODED_PIXELS)
+      return decode(file);
     const copy = await systemCopy(file).catch(undecodable);
     return decode(copy).finally(() => copy.discard());
   };
@@ -34,15 +35,20 @@ const schedule = createLanes(1);
 export const renderer: Renderer = {
   lanes: 1,
   probe,
-  render: (file, plans, options) => schedule(() => renderPlans(opener(file), paint, plans, options?.signal), options),
-  sample: (file, samples, options) => schedule(() => readSamples(opener(file), samples, options?.signal), options),
+  render: (file, plans, options) =>
+    schedule(() => renderPlans(opener(file), paint, plans, options?.signal), options),
+  sample: (file, samples, options) =>
+    schedule(() => readSamples(opener(file), samples, options?.signal), options),
 
   async contactSheet(title, cells) {
     const sheet = await layOutSheet(title, cells);
     const steps: ((canvas: SkCanvas) => void)[] = [];
     for (const { jpeg, box } of sheet.pictures) {
       const size = { width: box.width, height: box.height };
-      const [pixels] = await readSamples(() => decode(readableBytes(jpeg)), [{ region: WHOLE, size }]);
+      const [pixels] = await readSamples(
+        () => decode(readableBytes(jpeg)),
+        [{ region: WHOLE, size }],
+      );
       if (pixels) steps.push((canvas) => canvas.drawImage(imageOf(pixels), box.x, box.y));
     }
     const draw = (canvas: SkCanvas): void => {

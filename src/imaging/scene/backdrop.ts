@@ -87,7 +87,10 @@ function transposed<T>(lines: T[][]): T[][] {
 
 function carryLight(size: Size, photo: Box, data: Pixels['data'], locate: Locate): Pixels {
   const cell = Math.max(size.width, size.height) / CELLS_ALONG_LONG_EDGE;
-  const light = newPixels({ width: Math.ceil(size.width / cell), height: Math.ceil(size.height / cell) });
+  const light = newPixels({
+    width: Math.ceil(size.width / cell),
+    height: Math.ceil(size.height / cell),
+  });
   const [cellWidth, cellHeight] = [size.width / light.width, size.height / light.height];
   const [left, top] = [Math.floor(photo.x / cellWidth), Math.floor(photo.y / cellHeight)];
   const right = Math.min(light.width, Math.ceil((photo.x + photo.width) / cellWidth));
@@ -137,7 +140,9 @@ function gatherTexture(size: Size, photo: Box, data: Pixels['data'], locate: Loc
     const [left, top] = edges[index % edges.length]!().map(Math.round) as [number, number];
     const detail = Array.from({ length: BLOCK * BLOCK }, (_, at) => {
       const [x, y, r] = [left + (at % BLOCK), top + Math.floor(at / BLOCK), TEXTURE_REACH];
-      return green(x, y) - (green(x - r, y) + green(x + r, y) + green(x, y - r) + green(x, y + r)) / 4;
+      return (
+        green(x, y) - (green(x - r, y) + green(x + r, y) + green(x, y - r) + green(x, y + r)) / 4
+      );
     });
     return { detail, energy: mean(detail.map((value) => value * value)) };
   }).sort((a, b) => a.energy - b.energy);

@@ -21,5 +21,11 @@ export interface Scene {
 export function buildScene(plan: RenderPlan, plate: Plate): Scene {
   const photo = photoBox(plan);
   const extended = photo.width < plan.size.width || photo.height < plan.size.height;
-  return { plan, plate, photo, backdrop: extended ? extendBackdrop(plan, plate, photo) : null, marks: [] };
+  return {
+    plan,
+    plate,
+    photo,
+    backdrop: extended ? extendBackdrop(plan, plate, photo) : null,
+    marks: [],
+  };
 }

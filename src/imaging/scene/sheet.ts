@@ -58,7 +58,12 @@ export async function layOutSheet(title: string, cells: SheetCell[]): Promise<Sh
     } else {
       marks.push(
         { kind: 'box', box: box(x, y, CELL, CELL), radius: 0, colour: SKIPPED },
-        text(`Skipped\n${cell.skipReason}`.trim(), box(x + GAP, y + GAP, CELL - 2 * GAP, CELL - 2 * GAP), 28, false),
+        text(
+          `Skipped\n${cell.skipReason}`.trim(),
+          box(x + GAP, y + GAP, CELL - 2 * GAP, CELL - 2 * GAP),
+          28,
+          false,
+        ),
       );
     }
   }

@@ -1,4 +1,14 @@
-import { AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode, type SkCanvas, type SkImage, type SkShader } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+  type SkShader,
+} from '@shopify/react-native-skia';
 import type { Affine, Size } from '@/domain/geometry';
 import type { Pixels } from '@/domain/pixels';
 
@@ -13,15 +23,29 @@ export function imageOf({ width, height, data }: Pixels): SkImage {
 
 export function pixelsOf(image: SkImage): Pixels {
   const size = { width: image.width(), height: image.height() };
-  const data = image.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul });
+  const data = image.readPixels(0, 0, {
+    ...size,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
   if (!(data instanceof Uint8Array)) throw new Error('The picture could not be read back.');
   return { ...size, data };
 }
 
 /** `matrix` maps the image's pixels to the canvas's. */
-export function shaderOf(image: SkImage, [a, b, c, d, e, f]: Affine, tile = TileMode.Clamp): SkShader {
+export function shaderOf(
+  image: SkImage,
+  [a, b, c, d, e, f]: Affine,
+  tile = TileMode.Clamp,
+): SkShader {
   'worklet';
-  return image.makeShaderOptions(tile, tile, FilterMode.Linear, MipmapMode.None, Skia.Matrix([a, c, e, b, d, f, 0, 0, 1]));
+  return image.makeShaderOptions(
+    tile,
+    tile,
+    FilterMode.Linear,
+    MipmapMode.None,
+    Skia.Matrix([a, c, e, b, d, f, 0, 0, 1]),
+  );
 }
 
 export function fill(canvas: SkCanvas, shader: SkShader): void {

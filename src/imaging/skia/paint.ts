@@ -13,8 +13,17 @@ import { withLook } from './look-shader';
 /** A paragraph falls back through the system's fonts, so any script is legible. */
 function drawText(canvas: SkCanvas, mark: TextMark): void {
   const { text, box, fontSize, bold, colour } = mark;
-  const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center, maxLines: maxLinesOf(mark), ellipsis: '…' })
-    .pushStyle({ fontSize, color: Skia.Color(colour), heightMultiplier: LINE_HEIGHT, fontStyle: { weight: bold ? 600 : 400 } })
+  const paragraph = Skia.ParagraphBuilder.Make({
+    textAlign: TextAlign.Center,
+    maxLines: maxLinesOf(mark),
+    ellipsis: '…',
+  })
+    .pushStyle({
+      fontSize,
+      color: Skia.Color(colour),
+      heightMultiplier: LINE_HEIGHT,
+      fontStyle: { weight: bold ? 600 : 400 },
+    })
     .addText(text)
     .build();
   paragraph.layout(box.width);
@@ -25,15 +34,21 @@ export function drawMark(canvas: SkCanvas, mark: Mark): void {
   if (mark.kind === 'text') return drawText(canvas, mark);
   const pen = Skia.Paint();
   pen.setColor(Skia.Color(mark.colour));
-  if (mark.kind === 'box') return canvas.drawRRect(Skia.RRectXY(mark.box, mark.radius, mark.radius), pen);
+  if (mark.kind === 'box')
+    return canvas.drawRRect(Skia.RRectXY(mark.box, mark.radius, mark.radius), pen);
   pen.setStrokeWidth(mark.width);
   pen.setStrokeCap(StrokeCap.Round);
   canvas.drawLine(mark.from.x, mark.from.y, mark.to.x, mark.to.y, pen);
 }
 
-export function encodeDrawing(size: Size, draw: (canvas: SkCanvas) => void, use: (encoder: Encoder) => Promise<Jpeg>): Promise<Jpeg> {
+export function encodeDrawing(
+  size: Size,
+  draw: (canvas: SkCanvas) => void,
+  use: (encoder: Encoder) => Promise<Jpeg>,
+): Promise<Jpeg> {
   const image = drawImage(size, draw);
-  const encoder: Encoder = (quality) => Promise.resolve(new Uint8Array(image.encodeToBytes(ImageFormat.JPEG, quality)));
+  const encoder: Encoder = (quality) =>
+    Promise.resolve(new Uint8Array(image.encodeToBytes(ImageFormat.JPEG, quality)));
   return use(encoder).finally(() => image.dispose());
 }
 

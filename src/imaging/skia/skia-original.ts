@@ -29,7 +29,10 @@ const conversion = compile(`
 function toSrgb(photo: SkShader, { linear, matrix }: ColourSpace): SkShader {
   const curve = newPixels({ width: 256, height: 1 });
   linear.forEach((light, level) => (curve.data[level * 4] = 255 * toEncoded(light)));
-  return conversion.makeShaderWithChildren(matrix, [photo, shaderOf(imageOf(curve), [1, 0, 0, 1, 0, 0])]);
+  return conversion.makeShaderWithChildren(matrix, [
+    photo,
+    shaderOf(imageOf(curve), [1, 0, 0, 1, 0, 0]),
+  ]);
 }
 
 /** Decodes bytes whose orientation and profile are hidden, and applies both itself. */
@@ -42,13 +45,20 @@ export function skiaOriginal(bytes: Uint8Array, header: FullHeader): Original {
       let image: SkImage = decoded;
       let from = box;
       const step = (width: number, height: number): Affine =>
-        chain([1, 0, 0, 1, -from.x, -from.y], [width / from.width, 0, 0, height / from.height, 0, 0]);
+        chain(
+          [1, 0, 0, 1, -from.x, -from.y],
+          [width / from.width, 0, 0, height / from.height, 0, 0],
+        );
       const replace = (next: SkImage): void => {
         if (image !== decoded) image.dispose();
         image = next;
       };
       // One bilinear step would break up thin wires, so the size is brought down by halves.
-      for (let times = 2 ** Math.ceil(Math.log2(box.width / size.width) - 1); times > 1; times /= 2) {
+      for (
+        let times = 2 ** Math.ceil(Math.log2(box.width / size.width) - 1);
+        times > 1;
+        times /= 2
+      ) {
         const next = { x: 0, y: 0, width: size.width * times, height: size.height * times };
         const shader = shaderOf(image, step(next.width, next.height));
         replace(drawImage(next, (canvas) => fill(canvas, shader)));
@@ -56,7 +66,11 @@ export function skiaOriginal(bytes: Uint8Array, header: FullHeader): Original {
         from = next;
       }
       const shader = shaderOf(image, chain(step(size.width, size.height), invert(upright)));
-      replace(drawImage(sample.size, (canvas) => fill(canvas, header.colours ? toSrgb(shader, header.colours) : shader)));
+      replace(
+        drawImage(sample.size, (canvas) =>
+          fill(canvas, header.colours ? toSrgb(shader, header.colours) : shader),
+        ),
+      );
       const pixels = pixelsOf(image);
       shader.dispose();
       image.dispose();

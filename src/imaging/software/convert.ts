@@ -13,7 +13,9 @@ const ENCODED = Uint8Array.from({ length: 4 * STEPS }, (_, index) =>
 
 /** Converts to sRGB in place. */
 export function convertColours(pixels: Pixels, { linear, matrix }: ColourSpace): void {
-  const [rr, rg, rb, gr, gg, gb, br, bg, bb] = matrix.map((weight) => Math.round(weight * 4096)) as Nine;
+  const [rr, rg, rb, gr, gg, gb, br, bg, bb] = matrix.map((weight) =>
+    Math.round(weight * 4096),
+  ) as Nine;
   const light = Int32Array.from(linear, (value) => Math.round(value * STEPS));
   const lift = (1.5 * STEPS + 0.5) * 4096;
   const words = wordsOf(pixels);

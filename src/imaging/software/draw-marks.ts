@@ -3,7 +3,10 @@ import { LINE_HEIGHT, maxLinesOf, type Mark, type TextMark } from '../scene/mark
 type Context = OffscreenCanvasRenderingContext2D;
 
 function pieces(text: string, granularity: 'word' | 'grapheme'): string[] {
-  return Array.from(new Intl.Segmenter(undefined, { granularity }).segment(text), (part) => part.segment);
+  return Array.from(
+    new Intl.Segmenter(undefined, { granularity }).segment(text),
+    (part) => part.segment,
+  );
 }
 
 /** Breaks between words, and inside only a word that is too long for a line. */

@@ -5,7 +5,13 @@ import type { Pixels } from '@/domain/pixels';
 export type RowReader = (y: number) => Float32Array;
 
 /** Reads the first `channels` of a small picture enlarged bilinearly, as a GPU would. */
-function enlarged(field: Pixels, channels: number, width: number, cell: Size, repeat: boolean): RowReader {
+function enlarged(
+  field: Pixels,
+  channels: number,
+  width: number,
+  cell: Size,
+  repeat: boolean,
+): RowReader {
   const held = (index: number, count: number): number =>
     repeat ? (index + count) % count : clamp(index, 0, count - 1);
   const widen = (row: number): Float32Array => {
@@ -31,7 +37,8 @@ function enlarged(field: Pixels, channels: number, width: number, cell: Size, re
     const v = (y + 0.5) / cell.height - 0.5;
     const top = Math.floor(v);
     const [upper, lower, share] = [rowAt(top), rowAt(top + 1), v - top];
-    for (let at = 0; at < result.length; at++) result[at] = upper[at]! + (lower[at]! - upper[at]!) * share;
+    for (let at = 0; at < result.length; at++)
+      result[at] = upper[at]! + (lower[at]! - upper[at]!) * share;
     return result;
   };
 }

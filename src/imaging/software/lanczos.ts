@@ -32,7 +32,8 @@ export function lanczosKernel(from: number, span: number, count: number): Kernel
     const start = Math.floor(centre) + 1 - taps / 2;
     const row = weights.subarray(index * taps, (index + 1) * taps);
     let total = 0;
-    for (let tap = 0; tap < taps; tap++) total += row[tap] = lanczos((start + tap - centre) / width);
+    for (let tap = 0; tap < taps; tap++)
+      total += row[tap] = lanczos((start + tap - centre) / width);
     // Rounding the running sum, not each weight, keeps the total exact.
     for (let tap = 0, sum = 0, given = 0; tap < taps; tap++) {
       sum += (row[tap]! / total) * WEIGHT_SUM;

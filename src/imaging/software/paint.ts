@@ -1,6 +1,12 @@
 import { chain, clamp } from '@/domain/geometry';
 import { hasTone, toneCurves } from '@/domain/look';
-import { effectsOf, grainTile, smoothstep, vignetteMask, type Effects } from '@/domain/look-effects';
+import {
+  effectsOf,
+  grainTile,
+  smoothstep,
+  vignetteMask,
+  type Effects,
+} from '@/domain/look-effects';
 import { wordsOf, type Box, type Pixels } from '@/domain/pixels';
 import { pictureToSource } from '@/domain/render-plan';
 import type { Backdrop } from '../scene/backdrop';
@@ -22,7 +28,8 @@ function paintBackdrop(picture: Pixels, photo: Box, { light, texture, feather }:
       if (x === width) break;
       const dx = x + 0.5 - clamp(x + 0.5, photo.x, right);
       const share = smoothstep(Math.max(Math.abs(dx), Math.abs(dy)) / feather);
-      const mirror = clamp(y - 2 * dy, photo.y, bottom - 1) * width + clamp(x - 2 * dx, photo.x, right - 1);
+      const mirror =
+        clamp(y - 2 * dy, photo.y, bottom - 1) * width + clamp(x - 2 * dx, photo.x, right - 1);
       for (let channel = 0; channel < 3; channel++) {
         const mirrored = data[mirror * 4 + channel]!;
         const made = lights[x * 3 + channel]! + textures[x]! - 128;
@@ -64,7 +71,12 @@ function applyEffects(picture: Pixels, { vignette, grain, grainSize }: Effects):
 /** Paints all of a scene but its marks. It may paint over the plate. */
 export function paintPixels({ plan, plate, photo, backdrop }: Scene): Pixels {
   const { look, size } = plan;
-  const picture = place(plate.pixels, chain(pictureToSource(plan), sourceToPlate(plate)), size, photo);
+  const picture = place(
+    plate.pixels,
+    chain(pictureToSource(plan), sourceToPlate(plate)),
+    size,
+    photo,
+  );
   if (backdrop) paintBackdrop(picture, photo, backdrop);
   if (hasTone(look)) applyCurves(picture, toneCurves(look));
   const effects = effectsOf(look.adjust, size);

@@ -70,7 +70,12 @@ function warp(from: Pixels, [a, b, c, d, e, f]: Affine, to: Pixels, box: Box): v
  * Fills `box` of a new picture, reading `from` where `matrix` maps each pixel. When that would
  * change nothing, the result is `from` itself.
  */
-export function place(from: Pixels, matrix: Affine, size: Size, box: Box = { x: 0, y: 0, ...size }): Pixels {
+export function place(
+  from: Pixels,
+  matrix: Affine,
+  size: Size,
+  box: Box = { x: 0, y: 0, ...size },
+): Pixels {
   const whole = matrix.every(isWhole);
   const unmoved = matrix.every((value, index) => Math.round(value) === (index % 3 === 0 ? 1 : 0));
   if (whole && unmoved && from.width === size.width && from.height === size.height) return from;

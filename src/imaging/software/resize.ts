@@ -71,12 +71,18 @@ function resizeRow(row: Float64Array, kernel: Kernel, out: Int32Array): void {
     }
     const high = (sum / CUT) | 0;
     out[x] =
-      LEVEL[(sum >> 8) & 511]! | (LEVEL[high & 511]! << 8) | (LEVEL[high >> 17]! << 16) | (255 << 24);
+      LEVEL[(sum >> 8) & 511]! |
+      (LEVEL[high & 511]! << 8) |
+      (LEVEL[high >> 17]! << 16) |
+      (255 << 24);
   }
 }
 
 /** The pixels that a kernel reads, and those of them that exist. */
-function reachOf({ starts, taps }: Kernel, limit: number): { count: number; from: number; to: number } {
+function reachOf(
+  { starts, taps }: Kernel,
+  limit: number,
+): { count: number; from: number; to: number } {
   const [first, end] = [starts[0]!, starts.at(-1)! + taps];
   return { count: end - first, from: clamp(first, 0, limit - 1), to: clamp(end, 1, limit) };
 }

@@ -36,25 +36,46 @@ export function planExport(products: readonly Product[], maxEdge: MaxEdge): Plan
     const images = listedSlots(product).map((slot, position) => {
       const picture = listingPicture(product, slot);
       const { photo, edit, crop } = picture;
-      const { limitedBySource } = outputSize(cropSize({ source: photo, edit }, crop), { edge: 'long', pixels: maxEdge });
+      const { limitedBySource } = outputSize(cropSize({ source: photo, edit }, crop), {
+        edge: 'long',
+        pixels: maxEdge,
+      });
       const plan = { ...planPicture(photo, edit, crop, maxEdge), quality: JPEG_QUALITY };
-      return { name: imageName(stem, position, slot.name), slotId: slot.id, picture, plan, limitedBySource };
+      return {
+        name: imageName(stem, position, slot.name),
+        slotId: slot.id,
+        picture,
+        plan,
+        limitedBySource,
+      };
     });
     return { product, stem, images };
   });
 }
 
-export function notesFor({ product, images }: PlannedProduct, recipe: { name: string; lightingNotes: string }): string {
-  const section = (title: string, lines: string[]): string[] => (lines.length > 0 ? ['', title, ...lines] : []);
+export function notesFor(
+  { product, images }: PlannedProduct,
+  recipe: { name: string; lightingNotes: string },
+): string {
+  const section = (title: string, lines: string[]): string[] =>
+    lines.length > 0 ? ['', title, ...lines] : [];
   return [
     product.name,
     `Recipe: ${recipe.name}`,
     ...section('Lighting', recipe.lightingNotes.trim() ? [recipe.lightingNotes] : []),
     ...section(
       'Photos',
-      images.map(({ name, plan: { size }, limitedBySource }) => `${name}: ${size.width} × ${size.height}${limitedBySource ? ', limited by source' : ''}`),
+      images.map(
+        ({ name, plan: { size }, limitedBySource }) =>
+          `${name}: ${size.width} × ${size.height}${limitedBySource ? ', limited by source' : ''}`,
+      ),
     ),
-    ...section('Skipped views', product.slots.flatMap(({ name, skipReason }) => (skipReason === null ? [] : [`${name}: ${skipReason}`]))),
+    ...section(
+      'Skipped views',
+      product.slots.flatMap(({ name, skipReason }) =>
+        skipReason === null ? [] : [`${name}: ${skipReason}`],
+      ),
+    ),
     '',
   ].join('\n');
 }

@@ -16,11 +16,6 @@ import { notesFor, planExport, type PlannedProduct } from './plan';
 
 type DeliveryFile = Tables['deliveryFile'];
 
-export interface Exported {
-  runId: string;
-  deliveryIds: string[];
-}
-
 interface Run {
   library: Library;
   stage: Stage;
@@ -35,32 +30,66 @@ async function allFinished<T>(work: Promise<T>[]): Promise<T[]> {
   return Promise.all(work);
 }
 
-async function writeProduct(run: Run, planned: PlannedProduct, deliveryId: string): Promise<DeliveryFile[]> {
+async function writeProduct(
+  run: Run,
+  planned: PlannedProduct,
+  deliveryId: string,
+): Promise<DeliveryFile[]> {
   const { library, stage, options } = run;
   const { product, stem, images } = planned;
   const row = (kind: DeliveryFile['kind'], name: string, position: number): DeliveryFile => {
     const id = newId();
     const path = library.pathFor('deliveries', `${id}.${kind === 'notes' ? 'txt' : 'jpg'}`);
-    return { id, deliveryId, position, kind, name, path, bytes: 0, width: null, height: null, limitedBySource: 0 };
+    return {
+      id,
+      deliveryId,
+      position,
+      kind,
+      name,
+      path,
+      bytes: 0,
+      width: null,
+      height: null,
+      limitedBySource: 0,
+    };
   };
-  const save = async (file: DeliveryFile, bytes: Uint8Array, size?: Size): Promise<DeliveryFile> => {
+  const save = async (
+    file: DeliveryFile,
+    bytes: Uint8Array,
+    size?: Size,
+  ): Promise<DeliveryFile> => {
     await stage.write(file.path, bytes);
-    return { ...file, bytes: bytes.length, width: size?.width ?? null, height: size?.height ?? null };
+    return {
+      ...file,
+      bytes: bytes.length,
+      width: size?.width ?? null,
+      height: size?.height ?? null,
+    };
   };
 
   const files = await allFinished(
     images.map(({ name, picture, plan, limitedBySource }, position) =>
       run.inLane(async () => {
-        const [jpeg] = await library.renderer.render(await openOriginal(library, picture.photo), [plan]);
-        const file: DeliveryFile = { ...row('image', name, position), limitedBySource: limitedBySource ? 1 : 0 };
+        const [jpeg] = await library.renderer.render(await openOriginal(library, picture.photo), [
+          plan,
+        ]);
+        const file: DeliveryFile = {
+          ...row('image', name, position),
+          limitedBySource: limitedBySource ? 1 : 0,
+        };
         return save(file, found(jpeg, 'photo').bytes, plan.size);
       }),
     ),
   );
   if (options.sheet) {
     await run.inLane(async () => {
-      const sheet = await library.renderer.contactSheet(product.name, await sheetCells(library, planned, files));
-      files.push(await save(row('sheet', `${stem}-contact-sheet.jpg`, files.length), sheet.bytes, sheet));
+      const sheet = await library.renderer.contactSheet(
+        product.name,
+        await sheetCells(library, planned, files),
+      );
+      files.push(
+        await save(row('sheet', `${stem}-contact-sheet.jpg`, files.length), sheet.bytes, sheet),
+      );
     });
   }
   if (options.notes) {
@@ -70,31 +99,58 @@ async function writeProduct(run: Run, planned: PlannedProduct, deliveryId: strin
       .select(['recipe.name', 'lightingNotes'])
       .where('batch.id', '=', product.batchId)
       .executeTakeFirst();
-    files.push(await save(row('notes', `${stem}-notes.txt`, files.length), strToU8(notesFor(planned, found(recipe, 'product')))));
+    files.push(
+      await save(
+        row('notes', `${stem}-notes.txt`, files.length),
+        strToU8(notesFor(planned, found(recipe, 'product'))),
+      ),
+    );
   }
   return files;
 }
 
-async function sheetCells(library: Library, { product, images }: PlannedProduct, files: DeliveryFile[]): Promise<SheetCell[]> {
+async function sheetCells(
+  library: Library,
+  { product, images }: PlannedProduct,
+  files: DeliveryFile[],
+): Promise<SheetCell[]> {
   const cells: SheetCell[] = [];
-  for (const slot of product.listingOrder.flatMap((id) => product.slots.filter((each) => each.id === id))) {
+  for (const slot of product.listingOrder.flatMap((id) =>
+    product.slots.filter((each) => each.id === id),
+  )) {
     const path = files[images.findIndex(({ slotId }) => slotId === slot.id)]?.path;
     const file = path === undefined ? null : await library.files.open(path);
     if (file) cells.push({ label: slot.name, jpeg: await file.read(0, file.size) });
-    else if (slot.skipReason !== null) cells.push({ label: slot.name, skipReason: slot.skipReason });
+    else if (slot.skipReason !== null)
+      cells.push({ label: slot.name, skipReason: slot.skipReason });
   }
   return cells;
 }
 
-async function commit(tx: Db, product: Product, delivery: Tables['delivery'], files: DeliveryFile[]): Promise<void> {
-  const marked = await tx.updateTable('product').set({ exportedRevision: product.revision }).where('id', '=', product.id).returning('id').execute();
+async function commit(
+  tx: Db,
+  product: Product,
+  delivery: Tables['delivery'],
+  files: DeliveryFile[],
+): Promise<void> {
+  const marked = await tx
+    .updateTable('product')
+    .set({ exportedRevision: product.revision })
+    .where('id', '=', product.id)
+    .returning('id')
+    .execute();
   found(marked[0], 'product');
   await tx.insertInto('delivery').values(delivery).execute();
   await tx.insertInto('deliveryFile').values(files).execute();
 }
 
-/** Exports products together. Nothing is recorded, and no file stays, unless all of it succeeds. */
-export function runExport(library: Library, products: readonly Product[], options: ExportOptions, { signal, onProgress }: IngestOptions = {}): Promise<Exported> {
+/** Exports products together, wholly or not at all, and returns the run's id. */
+export function runExport(
+  library: Library,
+  products: readonly Product[],
+  options: ExportOptions,
+  { signal, onProgress }: IngestOptions = {},
+): Promise<string> {
   const plans = planExport(products, options.maxEdge);
   const originals = plans.flatMap(({ images }) => images.map(({ picture }) => picture.photo.path));
   const total = originals.length + (options.sheet ? plans.length : 0);
@@ -119,7 +175,11 @@ export function runExport(library: Library, products: readonly Product[], option
       const written = await allFinished(
         plans.map(async (planned) => {
           const id = newId();
-          return { id, product: planned.product, files: await writeProduct({ library, stage, options, inLane }, planned, id) };
+          return {
+            id,
+            product: planned.product,
+            files: await writeProduct({ library, stage, options, inLane }, planned, id),
+          };
         }),
       );
       stopIfCancelled(signal);
@@ -127,10 +187,23 @@ export function runExport(library: Library, products: readonly Product[], option
         for (const { id, product, files } of written) {
           const totalBytes = files.reduce((sum, file) => sum + file.bytes, 0);
           const owner = { productId: product.id, collectionId: product.collectionId };
-          await commit(tx, product, { id, runId, ...owner, status: 'done', options: toJson(options), totalBytes, createdAt: now() }, files);
+          await commit(
+            tx,
+            product,
+            {
+              id,
+              runId,
+              ...owner,
+              status: 'done',
+              options: toJson(options),
+              totalBytes,
+              createdAt: now(),
+            },
+            files,
+          );
         }
       });
-      return { runId, deliveryIds: written.map(({ id }) => id) };
+      return runId;
     }),
   );
 }

@@ -43,7 +43,12 @@ function frameBitmap(frame: VideoFrame, scale: number): Bitmap {
     async read(box) {
       // A frame that keeps its colour at half resolution can only be cut at even pixels.
       const [left, top] = [box.x % 2, box.y % 2];
-      const rect = { x: box.x - left, y: box.y - top, width: box.width + left, height: box.height + top };
+      const rect = {
+        x: box.x - left,
+        y: box.y - top,
+        width: box.width + left,
+        height: box.height + top,
+      };
       const length = rect.width * rect.height * 4;
       if (buffer.length < length) buffer = new Uint8Array(length);
       await frame.copyTo(buffer, { rect, format: 'RGBA', colorSpace: 'srgb' });

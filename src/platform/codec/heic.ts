@@ -19,8 +19,10 @@ export async function loadHeicDecoder(): Promise<void> {
 /** WebAssembly memory never shrinks, so each photo gets an instance of its own, which goes with it. */
 export async function decodeHeic(bytes: Uint8Array): Promise<Bitmap> {
   const heif = createLibheif({
-    instantiateWasm: (imports: WebAssembly.Imports, ready: (made: WebAssembly.Instance) => unknown) =>
-      ready(new WebAssembly.Instance(compiled!, imports)),
+    instantiateWasm: (
+      imports: WebAssembly.Imports,
+      ready: (made: WebAssembly.Instance) => unknown,
+    ) => ready(new WebAssembly.Instance(compiled!, imports)),
   });
   const context = heif.heif_context_alloc()!;
   heif.heif_context_read_from_memory(context, bytes);

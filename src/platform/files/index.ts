@@ -64,7 +64,6 @@ function drafts(): Directory {
   return folder;
 }
 
-
 function walk(folder: Directory, prefix: string): FileEntry[] {
   return folder.list().flatMap((entry) => {
     const path = prefix ? `${prefix}/${entry.name}` : entry.name;

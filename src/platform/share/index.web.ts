@@ -15,10 +15,14 @@ export const prepareShare: PrepareShare = async ({ name, mimeType, content }) =>
   const files = [new File(parts, name, { type: mimeType })] as const;
 
   return async () => {
-    if (!('canShare' in navigator) || !navigator.canShare({ files: [...files] })) return download(files[0]);
+    if (!('canShare' in navigator) || !navigator.canShare({ files: [...files] }))
+      return download(files[0]);
     await navigator.share({ files: [...files] }).catch((error: DOMException) => {
       // Browsers refuse to share some types, ZIP among them, and only say so when asked to.
       if (error.name !== 'AbortError') download(files[0]);
     });
   };
 };
+
+/** Browsers share from memory, which leaves no copy. */
+export const clearOutbox = (): void => undefined;

@@ -1,0 +1,1 @@
+export { ShootBatchScreen as default } from '@/features/capture/shoot-batch-screen';

@@ -1,0 +1,1 @@
+export { ShootReferenceScreen as default } from '@/features/capture/capture-screen';

@@ -1,0 +1,27 @@
+import wasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { lazy, Suspense, type ReactNode } from 'react';
+import type { CanvasProps } from './canvas';
+
+// Skia is megabytes of WebAssembly, so it loads when it is first needed, and before its own modules.
+const LookCanvas = lazy(async () => {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: () => wasm });
+  return import('./canvas');
+});
+
+let webGl: boolean | undefined;
+
+/** Without WebGL it draws nothing, and the JPEG beneath it shows each change on release. */
+export function PhotoCanvas(props: CanvasProps): ReactNode {
+  return (
+    hasWebGl() && (
+      <Suspense>
+        <LookCanvas {...props} />
+      </Suspense>
+    )
+  );
+}
+
+function hasWebGl(): boolean {
+  return (webGl ??= document.createElement('canvas').getContext('webgl2') !== null);
+}
