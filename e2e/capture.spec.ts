@@ -21,7 +21,7 @@ test('acceptance check 3: the overlay shows and hides, and a tap shows the focus
   await page.getByRole('slider', { name: 'Overlay opacity' }).press('Home');
   await expect(overlay).toHaveCSS('opacity', '0');
 
-  const view = (await button(page, 'Focus').boundingBox())!;
+  const view = (await page.getByRole('img', { name: 'Viewfinder' }).boundingBox())!;
   await page.mouse.click(view.x + 100, view.y + 120);
   const marker = (await page.getByTestId('focus-marker').boundingBox())!;
   expect(marker.x + marker.width / 2 - view.x).toBeCloseTo(100, -1);

@@ -35,6 +35,14 @@ export async function openHarness<Exports>(
       define: { __DEV__: 'false', global: 'globalThis' },
       banner: { js: 'var process = { env: { EXPO_OS: "web" } };' },
       logLevel: 'error',
+      plugins: [
+        {
+          // Expo ships files of types only whose imports were not stripped, which esbuild refuses.
+          name: 'skip-declarations',
+          setup: (bundler) =>
+            bundler.onLoad({ filter: /ts-declarations/ }, () => ({ contents: '' })),
+        },
+      ],
     });
   await Promise.all([
     bundle(source, 'harness'),

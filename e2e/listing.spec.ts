@@ -1,6 +1,6 @@
 import { expect, test, type Locator } from '@playwright/test';
 import sharp from 'sharp';
-import { meanDifference } from '../test/colour';
+import { meanDeltaE } from '../test/colour';
 import { photo, startBatch } from './fixtures';
 import { inspect } from './look';
 import { downloadZip, runExport, selectFirst, setAdjustment } from './pages/listing';
@@ -94,7 +94,7 @@ test('acceptance check 7: Uniform 4:5 shapes every preview, and the export match
       .toBuffer(),
   });
   await expect
-    .poll(async () => meanDifference(await small(await canvas.screenshot()), await small(exported)))
+    .poll(async () => meanDeltaE(await small(await canvas.screenshot()), await small(exported)))
     .toBeLessThan(1);
 });
 

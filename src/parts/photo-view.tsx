@@ -84,7 +84,7 @@ export function PhotoView({
       ) : (
         uri !== null && (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri }}
             recyclingKey={picture.photo.id}
             cachePolicy="memory"

@@ -1,21 +1,17 @@
-import { useNavigation, usePreventRemove } from 'expo-router';
-import { useRef } from 'react';
+import { usePreventRemove } from 'expo-router';
 import { confirm } from '@/ui/dialogs';
 
-/** Asks before unsaved typing is left behind. Call the returned function once it is saved. */
+const QUESTION = {
+  title: 'Leave without saving?',
+  text: 'What you entered here will be lost.',
+  action: 'Leave',
+  cancel: 'Stay',
+  danger: true,
+};
+
+/** Asks before unsaved typing is left behind. Once it is saved, call the result and then leave. */
 export function useLeaveGuard(unsaved: boolean): () => void {
-  const navigation = useNavigation();
-  const saved = useRef(false);
-  usePreventRemove(unsaved, ({ data }) => {
-    const question = {
-      title: 'Leave without saving?',
-      text: 'What you entered here will be lost.',
-      action: 'Leave',
-      cancel: 'Stay',
-      danger: true,
-    };
-    const answer = saved.current ? Promise.resolve(true) : confirm(question);
-    void answer.then((leave) => leave && navigation.dispatch(data.action));
+  return usePreventRemove(unsaved, ({ repeat }) => {
+    void confirm(QUESTION).then((leave) => leave && repeat());
   });
-  return () => void (saved.current = true);
 }

@@ -26,6 +26,8 @@ export function Grid<Item>({ items, minWidth, render, spans, ...list }: Props<It
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       <FlashList
+        // Its cells keep their old places when the number of columns changes.
+        key={columns}
         data={items}
         numColumns={columns}
         contentContainerStyle={styles.padded}

@@ -1,7 +1,7 @@
-import { createContext, use } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import {
   StyleSheet,
-  useColorScheme,
+  Appearance,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
@@ -71,12 +71,20 @@ const neutral: Theme = {
 
 export const themes = { light, dark, neutral };
 
-/** Overrides the system's light or dark theme below it. */
-export const ThemeContext = createContext<Theme | null>(null);
+export const ThemeContext = createContext<Theme>(light);
 
 export function useTheme(): Theme {
-  const system = useColorScheme() === 'dark' ? dark : light;
-  return use(ThemeContext) ?? system;
+  return use(ThemeContext);
+}
+
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** For the root alone. In browsers `useColorScheme` misses a change that comes during a render. */
+export function useSystemTheme(): Theme {
+  return useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === 'dark' ? dark : light;
 }
 
 type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;

@@ -15,10 +15,7 @@ export function Touch({ style, disabled, onPress, ...rest }: TouchProps): ReactN
       {...rest}
       disabled={disabled}
       onPress={() => void onPress?.()}
-      style={({ pressed, hovered }) => [
-        style,
-        { opacity: disabled ? 0.4 : pressed ? 0.6 : hovered ? 0.9 : 1 },
-      ]}
+      style={({ pressed }) => [style, { opacity: disabled ? 0.4 : pressed ? 0.6 : 1 }]}
     />
   );
 }

@@ -24,7 +24,7 @@ function Outline({ picture }: { picture: Picture }): ReactNode {
   });
   return (
     <Image
-      alt="Outline of the reference"
+      accessibilityLabel="Outline of the reference"
       source={useFileUri(data)}
       cachePolicy="memory"
       contentFit="contain"

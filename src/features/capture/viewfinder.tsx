@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type RefObject } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { fitInside, type Point, type Size } from '@/domain/geometry';
 import { placed } from '@/parts/guide-lines';
 import { CameraView } from '@/platform/camera';
@@ -42,6 +43,7 @@ export function Viewfinder({
     const focused = await camera.current?.focusAt(point).catch(() => true);
     if (!focused) toast('This camera cannot focus on a point');
   };
+  const tap = useTapGesture({ runOnJS: true, onActivate: ({ x, y }) => void focus({ x, y }) });
   return (
     <View style={[styles.window, window]}>
       {inView && <CameraView ref={camera} size={size} exposure={exposure} onState={onState} />}
@@ -51,14 +53,15 @@ export function Viewfinder({
           <View testID="focus-marker" style={[placed({ ...marker, w: 0, h: 0 }), styles.marker]} />
         )}
       </View>
-      <Pressable
-        role="button"
-        aria-label="Focus"
-        style={StyleSheet.absoluteFill}
-        onPressIn={({
-          nativeEvent: { locationX = window.width / 2, locationY = window.height / 2 },
-        }) => void focus({ x: locationX, y: locationY })}
-      />
+      <GestureDetector gesture={tap}>
+        <View
+          accessible
+          role="img"
+          aria-label="Viewfinder"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
     </View>
   );
 }

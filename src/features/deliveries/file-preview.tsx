@@ -45,7 +45,7 @@ function FileImage({
   const uri = useFileUri(useContent(file).data?.opened);
   return (
     <Image
-      alt={alt}
+      accessibilityLabel={alt}
       source={uri}
       recyclingKey={file.id}
       cachePolicy="memory"

@@ -14,18 +14,21 @@ import { DialogHost } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/feedback';
 import { useFontsSettled } from '@/ui/fonts';
 import { OverlayHost } from '@/ui/overlay';
-import { useTheme } from '@/ui/theme';
+import { ThemeContext, useSystemTheme, useTheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { useOpening, type Opening } from './use-opening';
 
 export function AppRoot(): ReactNode {
   const opening = useOpening();
   const fontsSettled = useFontsSettled();
+  const theme = useSystemTheme();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useTheme().ground }}>
-      {fontsSettled && <Launch opening={opening} />}
-      <ToastHost />
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.ground }}>
+        {fontsSettled && <Launch opening={opening} />}
+        <ToastHost />
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }
 

@@ -95,7 +95,7 @@ function ProductPage({ product }: { product: Product }): ReactNode {
           <ListRow
             icon={LayoutGrid}
             title="Whole batch"
-            detail={`${count(Math.max(1, siblings.length), 'product')} on one board: shoot, import and export together`}
+            detail={`${count(Math.max(1, siblings.length), 'product')} on one board: shoot and export together`}
             onPress={() => router.navigate(routes.board(batchId))}
           />
         </Group>

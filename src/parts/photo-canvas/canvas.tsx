@@ -28,7 +28,7 @@ export default function LookCanvas({ uri, size, balance, adjust }: CanvasProps):
     });
   }, [image, width, height, balance]);
   return (
-    <Canvas style={size}>
+    <Canvas colorSpace="srgb" style={size}>
       <Picture picture={picture} />
     </Canvas>
   );

@@ -9,6 +9,14 @@ const LookCanvas = lazy(async () => {
   return import('./canvas');
 });
 
+/** Skia paints sRGB but labels its canvas Display P3, which would show every colour too vivid. */
+function keepSrgb(holder: HTMLDivElement | null): void {
+  const gl = holder?.querySelector('canvas')?.getContext('webgl2');
+  if (!gl) return;
+  gl.drawingBufferColorSpace = 'srgb';
+  Object.defineProperty(gl, 'drawingBufferColorSpace', { value: 'srgb', writable: true });
+}
+
 let webGl: boolean | undefined;
 
 /** Without WebGL it draws nothing, and the JPEG beneath it shows each change on release. */
@@ -16,7 +24,9 @@ export function PhotoCanvas(props: CanvasProps): ReactNode {
   return (
     hasWebGl() && (
       <Suspense>
-        <LookCanvas {...props} />
+        <div ref={keepSrgb}>
+          <LookCanvas {...props} />
+        </div>
       </Suspense>
     )
   );

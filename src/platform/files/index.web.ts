@@ -43,6 +43,11 @@ function isNamed(error: unknown, name: string): boolean {
   return error instanceof DOMException && error.name === name;
 }
 
+/** In the middle of a large write, Chromium closes its data pipe before it says why. */
+function isQuotaError(error: unknown): boolean {
+  return isNamed(error, 'QuotaExceededError') || String(error).includes('data pipe');
+}
+
 async function unlessMissing<T>(work: () => Promise<T>): Promise<T | null> {
   try {
     return await work();
@@ -99,7 +104,7 @@ export const files: Files = {
       await fill(await folder.getFileHandle(name, { create: true }), content);
     } catch (error) {
       if (!(await files.open(path))) await files.remove(path);
-      throw isNamed(error, 'QuotaExceededError') ? new StorageFullError({ cause: error }) : error;
+      throw isQuotaError(error) ? new StorageFullError({ cause: error }) : error;
     }
   },
 
