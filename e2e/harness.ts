@@ -12,14 +12,9 @@ const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.js
 
 /**
  * Loads browser adapters into an empty page, outside the app, and returns the exports of `source`:
- * a module whose imports start from the project's root. `workers` maps the address at which the
- * code starts a worker to that worker's file.
+ * a module whose imports start from the project's root.
  */
-export async function openHarness<Exports>(
-  page: Page,
-  source: string,
-  workers: Record<string, string> = {},
-): Promise<JSHandle<Exports>> {
+export async function openHarness<Exports>(page: Page, source: string): Promise<JSHandle<Exports>> {
   const folder = mkdtempSync(join(tmpdir(), 'studio-harness-'));
   const bundle = (contents: string, name: string): Promise<unknown> =>
     build({
@@ -35,28 +30,12 @@ export async function openHarness<Exports>(
       define: { __DEV__: 'false', global: 'globalThis' },
       banner: { js: 'var process = { env: { EXPO_OS: "web" } };' },
       logLevel: 'error',
-      plugins: [
-        {
-          // Expo ships files of types only whose imports were not stripped, which esbuild refuses.
-          name: 'skip-declarations',
-          setup: (bundler) =>
-            bundler.onLoad({ filter: /ts-declarations/ }, () => ({ contents: '' })),
-        },
-      ],
     });
-  await Promise.all([
-    bundle(source, 'harness'),
-    ...Object.entries(workers).map(([name, file]) => bundle(`import '${file}'`, name)),
-  ]);
+  await bundle(source, 'harness');
   writeFileSync(join(folder, 'index.html'), '<!doctype html><script src="/harness.js"></script>');
 
   const site = await serve(folder);
   page.once('close', () => void site.close().then(() => rmSync(folder, { recursive: true })));
-  for (const name of Object.keys(workers)) {
-    await page.route(`${site.url}/${name}`, (route) =>
-      route.continue({ url: `${site.url}/${name}.js` }),
-    );
-  }
   await page.goto(site.url);
   return page.evaluateHandle<Exports>('harness');
 }

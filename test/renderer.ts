@@ -48,10 +48,10 @@ function encoderOf(image: Sharp): Encoder {
   return async (quality) => new Uint8Array(await image.clone().jpeg({ quality }).toBuffer());
 }
 
-const paint: Painter = (scene, use) => {
+const paint: Painter = (scene, take) => {
   const { data, width, height } = paintPixels(scene);
   const image = sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } });
-  return use(encoderOf(image.composite(overlayOf({ width, height }, scene.marks))));
+  return take(encoderOf(image.composite(overlayOf({ width, height }, scene.marks))));
 };
 
 const LANES = 2;

@@ -16,8 +16,8 @@ export interface Original {
 /** Decodes an original finely enough for all the samples. */
 export type Open = (samples: Sample[]) => Promise<Original>;
 
-/** Paints a scene, and hands its encoder to `use`. */
-export type Painter = (scene: Scene, use: (encoder: Encoder) => Promise<Jpeg>) => Promise<Jpeg>;
+/** Paints a scene, and hands its encoder to `take`. */
+export type Painter = (scene: Scene, take: (encoder: Encoder) => Promise<Jpeg>) => Promise<Jpeg>;
 
 /** A decoder's own reduction is cruder than Lanczos, so it must leave Lanczos this much to do. */
 const DECODE_EXCESS = 1.15;
@@ -31,11 +31,11 @@ export function scaleFor(source: Size, samples: Sample[]): number {
   return Math.min(1, Math.max(...scales) * DECODE_EXCESS);
 }
 
-/** One decode, then one sample at a time, so that only what `use` keeps stays in memory. */
+/** One decode, then one sample at a time, so that only what `take` keeps stays in memory. */
 async function eachSample<T>(
   open: Open,
   samples: Sample[],
-  use: (pixels: Pixels, index: number) => T | Promise<T>,
+  take: (pixels: Pixels, index: number) => T | Promise<T>,
   signal?: AbortSignal,
 ): Promise<T[]> {
   if (samples.length === 0) return [];
@@ -44,7 +44,7 @@ async function eachSample<T>(
     const results: T[] = [];
     for (const [index, sample] of samples.entries()) {
       stopIfCancelled(signal);
-      results.push(await use(await original.read(sample), index));
+      results.push(await take(await original.read(sample), index));
     }
     return results;
   } finally {

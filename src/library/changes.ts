@@ -11,7 +11,7 @@ export interface Change {
   /** Completes "Undo …", such as "exposure" or "auto-frame". */
   label: string;
   /** `update` gets the edit as stored at that moment, so quick changes never undo each other. */
-  edits?: { candidateId: string; update(edit: Edit): Edit }[];
+  edits?: { candidateId: string; update: (edit: Edit) => Edit }[];
   selections?: { slotId: string; candidateId: string | null }[];
 }
 

@@ -46,9 +46,10 @@ export async function listCollections({ db }: Library): Promise<CollectionSummar
       const products = eb.selectFrom('product').whereRef('collectionId', '=', 'collection.id');
       const covers = products
         .select('product.id')
-        .where(({ exists, selectFrom }) =>
-          exists(
-            selectFrom('slot')
+        .where((inner) =>
+          inner.exists(
+            inner
+              .selectFrom('slot')
               .select('slot.id')
               .whereRef('productId', '=', 'product.id')
               .where('selectedId', 'is not', null),

@@ -16,7 +16,7 @@ export interface Arrival {
    */
   proof: ((photo: Photo) => Picture) | null;
   /** Inserts the row that uses the photo, and returns its id. */
-  attach(tx: Db, photo: Photo): Promise<string>;
+  attach: (tx: Db, photo: Photo) => Promise<string>;
 }
 
 export interface Refusal {
@@ -26,7 +26,7 @@ export interface Refusal {
 
 export interface IngestOptions {
   signal?: AbortSignal;
-  onProgress?(done: number, total: number): void;
+  onProgress?: (done: number, total: number) => void;
 }
 
 export interface Ingested {

@@ -37,20 +37,20 @@ function opener(blob: Blob): Open {
 /** A canvas's memory is otherwise only freed when the garbage collector comes round. */
 async function withCanvas<T>(
   context: OffscreenCanvasRenderingContext2D,
-  use: () => Promise<T>,
+  take: () => Promise<T>,
 ): Promise<T> {
   try {
-    return await use();
+    return await take();
   } finally {
     context.canvas.width = 0;
   }
 }
 
-const paint: Painter = (scene, use) => {
+const paint: Painter = (scene, take) => {
   const context = newCanvas(scene.plan.size);
   context.putImageData(imageDataOf(paintPixels(scene)), 0, 0);
   drawMarks(context, scene.marks);
-  return withCanvas(context, () => use((quality) => encodeCanvas(context.canvas, quality)));
+  return withCanvas(context, () => take((quality) => encodeCanvas(context.canvas, quality)));
 };
 
 async function contactSheet(title: string, cells: SheetCell[]): Promise<Jpeg> {

@@ -44,15 +44,15 @@ export function drawMark(canvas: SkCanvas, mark: Mark): void {
 export function encodeDrawing(
   size: Size,
   draw: (canvas: SkCanvas) => void,
-  use: (encoder: Encoder) => Promise<Jpeg>,
+  take: (encoder: Encoder) => Promise<Jpeg>,
 ): Promise<Jpeg> {
   const image = drawImage(size, draw);
   const encoder: Encoder = (quality) =>
     Promise.resolve(new Uint8Array(image.encodeToBytes(ImageFormat.JPEG, quality)));
-  return use(encoder).finally(() => image.dispose());
+  return take(encoder).finally(() => image.dispose());
 }
 
-export const paint: Painter = ({ plan, plate }, use) =>
+export const paint: Painter = ({ plan, plate }, take) =>
   encodeDrawing(
     plan.size,
     (canvas) => {
@@ -62,5 +62,5 @@ export const paint: Painter = ({ plan, plate }, use) =>
       photo.dispose();
       image.dispose();
     },
-    use,
+    take,
   );

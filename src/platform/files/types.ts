@@ -38,5 +38,5 @@ export interface Files {
 /** An address at which an image or audio player can load a file, until it is released. */
 export interface FileLink {
   uri: string;
-  release(): void;
+  release: () => void;
 }
