@@ -15,7 +15,9 @@ export function Workbench({ stage, children }: Props): ReactNode {
   const wide = useWide();
   return (
     <Column fill style={wide && styles.sideBySide}>
-      <Measured style={wide && styles.margin}>{stage}</Measured>
+      <Measured testID="stage" style={wide && styles.margin}>
+        {stage}
+      </Measured>
       <ScrollView style={wide ? styles.beside : styles.below} contentContainerStyle={styles.tools}>
         {children}
       </ScrollView>

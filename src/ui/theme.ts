@@ -94,7 +94,7 @@ export function themedStyles<T extends Styles>(make: (theme: Theme) => T): () =>
   const sheets = new Map<Theme, T>();
   return function useStyles() {
     const theme = useTheme();
-    const sheet = sheets.get(theme) ?? (StyleSheet.create(make(theme)) as T);
+    const sheet = sheets.get(theme) ?? StyleSheet.create(make(theme));
     sheets.set(theme, sheet);
     return sheet;
   };

@@ -25,7 +25,7 @@ export interface AidReport {
 }
 
 export interface Mend {
-  update(edit: Edit): Edit;
+  update: (edit: Edit) => Edit;
   shortfall?: string;
 }
 

@@ -24,7 +24,7 @@ export async function decodeHeic(bytes: Uint8Array): Promise<Bitmap> {
       ready: (made: WebAssembly.Instance) => unknown,
     ) => ready(new WebAssembly.Instance(compiled!, imports)),
   });
-  const context = heif.heif_context_alloc()!;
+  const context = heif.heif_context_alloc();
   heif.heif_context_read_from_memory(context, bytes);
   const decoded = (await heif.heif_js_decode_image2(
     heif.heif_js_context_get_primary_image_handle(context) as Parameters<
