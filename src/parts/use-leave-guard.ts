@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 import { confirm } from '@/ui/dialogs';
 
 const QUESTION = {
@@ -11,7 +12,15 @@ const QUESTION = {
 
 /** Asks before unsaved typing is left behind. Once it is saved, call the result and then leave. */
 export function useLeaveGuard(unsaved: boolean): () => void {
-  return usePreventRemove(unsaved, ({ repeat }) => {
-    void confirm(QUESTION).then((leave) => leave && repeat());
+  const [leaving, setLeaving] = useState(false);
+  const allow = usePreventRemove(unsaved && !leaving, ({ repeat }) => {
+    void confirm(QUESTION).then((leave) => {
+      setLeaving(leave);
+      if (leave) repeat();
+    });
   });
+  return () => {
+    setLeaving(true);
+    allow();
+  };
 }

@@ -86,7 +86,7 @@ function Listing({ product, slot, onChoose }: Props): ReactNode {
   const { id: photoId, edit } = slot.selected;
   const { adjust } = edit.look;
   const dragged = useSharedValue(adjust[tool]);
-  const live = useDerivedValue(() => ({ ...adjust, [tool]: dragged.get() }), [adjust, tool]);
+  const live = useDerivedValue(() => ({ ...adjust, [tool]: dragged.get() }));
   const slots = listedSlots(product);
   const order = slots.map(({ id }) => id);
   const place = order.indexOf(slot.id);

@@ -33,12 +33,10 @@ export function pixelsOf(image: SkImage): Pixels {
 }
 
 /** `matrix` maps the image's pixels to the canvas's. */
-export function shaderOf(
-  image: SkImage,
-  [a, b, c, d, e, f]: Affine,
-  tile = TileMode.Clamp,
-): SkShader {
+export function shaderOf(image: SkImage, [a, b, c, d, e, f]: Affine, tiling?: TileMode): SkShader {
   'worklet';
+  // Not a default parameter: a worklet cannot reach its imports from there.
+  const tile = tiling ?? TileMode.Clamp;
   return image.makeShaderOptions(
     tile,
     tile,

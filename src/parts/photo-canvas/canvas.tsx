@@ -26,7 +26,7 @@ export default function LookCanvas({ uri, size, balance, adjust }: CanvasProps):
       const photo = shaderOf(image, [width / image.width(), 0, 0, height / image.height(), 0, 0]);
       fill(canvas, withLook(photo, tone, { width, height }));
     });
-  }, [image, width, height, balance]);
+  });
   return (
     <Canvas colorSpace="srgb" style={size}>
       <Picture picture={picture} />
