@@ -2,14 +2,14 @@ import { planPicture } from '@/domain/render-plan';
 import { edgePng } from '@/imaging/edges';
 import type { LocalFile } from '@/platform/files/types';
 import type { Library } from './library';
-import { fingerprint, openOriginal, PICTURE_EDGES, type Picture } from './pictures';
+import { fingerprint, openOriginal, PICTURE_EDGES, versionOf, type Picture } from './pictures';
 
 /** The cached outlines of an unedited picture, for the camera's edge overlay. */
 export function outlineFile(
   library: Library,
   { photo, edit, crop }: Picture,
 ): Promise<LocalFile | null> {
-  const path = `${photo.cachePath}/${fingerprint(edit)}-${fingerprint(crop)}-outline.png`;
+  const path = `${photo.cachePath}/${versionOf(edit)}-${fingerprint(crop)}-outline.png`;
   return library.hold([photo.path, photo.cachePath], async () => {
     const cached = await library.files.open(path);
     if (cached) return cached;

@@ -1,9 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { strToU8 } from 'fflate';
+import pLimit from 'p-limit';
 import { ownCrop } from '@/domain/crop';
 import { NO_EDIT, type Edit } from '@/domain/edit';
-import { UserError } from '@/domain/errors';
+import { stopIfCancelled, UserError } from '@/domain/errors';
 import type { Rect } from '@/domain/geometry';
 import type { ViewRatio } from '@/domain/ratio';
 import { planPicture } from '@/domain/render-plan';
@@ -47,7 +48,21 @@ export function fingerprint(value: unknown): string {
   return bytesToHex(sha256(strToU8(JSON.stringify(value)))).slice(0, 20);
 }
 
-const UNEDITED = fingerprint(NO_EDIT);
+/** Starts the name of every cached picture with this turn and look. */
+export function versionOf({ turn, look }: Edit): string {
+  return fingerprint([turn, look]);
+}
+
+const UNEDITED = versionOf(NO_EDIT);
+
+/** One change to the cache at a time, so that none removes or replaces a file that another is writing. */
+const inTurn = pLimit(1);
+
+async function dropOtherVersions({ files }: Library, photo: Photo, version: string): Promise<void> {
+  for (const { path } of await files.list(photo.cachePath)) {
+    if (!path.includes(version) && !path.includes(UNEDITED)) await files.remove(path);
+  }
+}
 
 /** The cached JPEG of a picture, rendered on first use. */
 export async function pictureFile(
@@ -58,7 +73,7 @@ export async function pictureFile(
 ): Promise<LocalFile> {
   const { photo, edit, crop } = picture;
   const { files, renderer } = library;
-  const version = fingerprint(edit);
+  const version = versionOf(edit);
   const path = `${photo.cachePath}/${version}-${fingerprint(crop)}-${size}.jpg`;
   const cached = await files.open(path);
   if (cached) return cached;
@@ -66,15 +81,14 @@ export async function pictureFile(
   return library.hold([photo.path, photo.cachePath], async () => {
     const plan = { ...planPicture(photo, edit, crop, PICTURE_EDGES[size]), quality: 88 };
     const [jpeg] = await renderer.render(await openOriginal(library, photo), [plan], options);
-    if (version !== UNEDITED) {
-      for (const old of await files.list(photo.cachePath)) {
-        if (!old.path.includes(version) && !old.path.includes(UNEDITED))
-          await files.remove(old.path);
-      }
-    }
-    if (jpeg) await files.write(path, jpeg.bytes);
-    const file = await files.open(path);
-    if (!file) throw new MissingPhotoError(photo);
-    return file;
+    return inTurn(async () => {
+      // An edit that has been overtaken must not push out the current one's pictures.
+      stopIfCancelled(options?.signal);
+      if (version !== UNEDITED) await dropOtherVersions(library, photo, version);
+      if (jpeg && !(await files.open(path))) await files.write(path, jpeg.bytes);
+      const file = await files.open(path);
+      if (!file) throw new MissingPhotoError(photo);
+      return file;
+    });
   });
 }
