@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { storageUse, totalOf } from '@/library/storage';
 import { routes } from '@/parts/routes';
 import { useAction } from '@/parts/use-action';
 import { useLibraryQuery } from '@/parts/use-library-query';
-import { clearOutbox } from '@/platform/share';
+import { clearCaches } from '@/platform/caches';
 import { promptText } from '@/ui/dialogs';
 import { Group, ListRow, Section } from '@/ui/list';
 import { Screen } from '@/ui/screen';
@@ -24,8 +23,7 @@ export function SettingsScreen(): ReactNode {
     });
     if (typed === null) return;
     await library.erase();
-    clearOutbox();
-    await Image.clearMemoryCache();
+    await clearCaches();
     router.dismissTo(routes.home);
   });
   return (

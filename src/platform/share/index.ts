@@ -6,7 +6,7 @@ import type { PrepareShare } from './types';
 const outbox = (): Directory => new Directory(Paths.cache, 'outbox');
 
 /** Removes the copy that the last share left. */
-export function clearOutbox(): void {
+function clearOutbox(): void {
   if (outbox().exists) outbox().delete();
 }
 

@@ -23,6 +23,3 @@ export const prepareShare: PrepareShare = async ({ name, mimeType, content }) =>
     });
   };
 };
-
-/** Browsers share from memory, which leaves no copy. */
-export const clearOutbox = (): void => undefined;
