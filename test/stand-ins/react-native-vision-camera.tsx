@@ -15,7 +15,8 @@ const output = {
   },
 };
 
-export const useCameraDevice = () => device;
+/** The library lists its cameras asynchronously. */
+export const getDefaultCameraDevice = () => Promise.resolve(device);
 export const useCameraPermission = () => permission;
 export const usePhotoOutput = () => output;
 export const Camera = () => null;

@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNo
 import { AppState, Linking, Platform, useWindowDimensions } from 'react-native';
 import {
   Camera,
-  useCameraDevice,
+  getDefaultCameraDevice,
   useCameraPermission,
   usePhotoOutput,
   type CameraDevice,
@@ -32,7 +32,8 @@ export function CameraView({ ref, size, exposure, onState }: CameraProps): React
   const camera = useRef<CameraRef>(null);
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const [asked, setAsked] = useState(false);
-  const device = useCameraDevice('back');
+  // `useCameraDevice` gives the same answer while it is still looking as when there is no camera.
+  const [device, setDevice] = useState<CameraDevice>();
   const output = usePhotoOutput({ containerFormat: 'jpeg' });
   const outputs = useMemo(() => [output], [output]);
   const constraints = useMemo(() => [{ resolutionBias: output }], [output]);
@@ -45,12 +46,15 @@ export function CameraView({ ref, size, exposure, onState }: CameraProps): React
     return () => watch.remove();
   }, []);
   useEffect(() => {
+    const fail = (message: string): void => onState({ status: 'failed', message });
+    getDefaultCameraDevice('back').then(
+      (found) => (found ? setDevice(found) : fail('No back camera was found.')),
+      (error: Error) => fail(error.message),
+    );
+  }, [onState]);
+  useEffect(() => {
     if (hasPermission) {
-      onState(
-        device
-          ? { status: 'ready', aspect, exposure: exposureOf(device) }
-          : { status: 'failed', message: 'No back camera was found.' },
-      );
+      if (device) onState({ status: 'ready', aspect, exposure: exposureOf(device) });
     } else if (canRequestPermission && !asked)
       void requestPermission().finally(() => setAsked(true));
     else onState({ status: 'denied' });
