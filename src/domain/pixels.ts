@@ -2,6 +2,10 @@ import type { Point, Size } from './geometry';
 
 export type Rgb = [red: number, green: number, blue: number];
 
+export function perChannel(valueOf: (channel: 0 | 1 | 2) => number): Rgb {
+  return [valueOf(0), valueOf(1), valueOf(2)];
+}
+
 /** Opaque 8-bit sRGB pixels as RGBA, row by row. */
 export interface Pixels extends Size {
   data: Uint8Array | Uint8ClampedArray;

@@ -1,5 +1,6 @@
 import { zlibSync } from 'fflate';
 import type { Pixels } from '@/domain/pixels';
+import { ascii, word } from './header/bytes';
 
 /** Gradients below this many levels are noise or a soft shadow. */
 const FLOOR = 12;
@@ -10,13 +11,10 @@ const CRC_TABLE = Uint32Array.from({ length: 256 }, (_, byte) => {
   return byte;
 });
 
-const bigEndian = (value: number): number[] =>
-  [24, 16, 8, 0].map((shift) => (value >>> shift) & 255);
-
 function chunk(type: string, data: Iterable<number>): number[] {
-  const body = [...Array.from(type, (letter) => letter.charCodeAt(0)), ...data];
+  const body = [...ascii(type), ...data];
   const crc = body.reduce((sum, byte) => CRC_TABLE[(sum ^ byte) & 255]! ^ (sum >>> 8), -1);
-  return [...bigEndian(body.length - 4), ...body, ...bigEndian(~crc)];
+  return [...word(body.length - 4), ...body, ...word(~crc)];
 }
 
 /** A picture's outlines, in cyan on a clear ground, as a PNG whose palette holds their opacity. */
@@ -37,7 +35,7 @@ export function edgePng({ width, height, data }: Pixels): Uint8Array {
   const levels = Array.from({ length: 256 }, (_, level) => level);
   return Uint8Array.from([
     ...[137, 80, 78, 71, 13, 10, 26, 10],
-    ...chunk('IHDR', [...bigEndian(width), ...bigEndian(height), 8, 3, 0, 0, 0]),
+    ...chunk('IHDR', [...word(width), ...word(height), 8, 3, 0, 0, 0]),
     ...chunk(
       'PLTE',
       levels.flatMap(() => [0, 200, 255]),

@@ -5,7 +5,7 @@ import type { Tables } from './db';
 import { newId, now } from './ids';
 import type { Library } from './library';
 import { found } from './queries';
-import { touchCollection } from './touch';
+import { deleteFromCollection, touchCollection } from './touch';
 
 export const MAX_AUDIO_SEC = 300;
 /** Stopped sooner than this, a recorder may not have written a playable file. */
@@ -69,8 +69,5 @@ export async function addAudioNote(library: Library, owner: AudioOwner, take: Ta
 }
 
 export async function deleteAudioNote(library: Library, id: string): Promise<void> {
-  await library.write(async (tx) => {
-    const deleted = await tx.deleteFrom('audioNote').where('id', '=', id).returningAll().execute();
-    for (const { collectionId } of deleted) await touchCollection(tx, collectionId);
-  });
+  await library.write((tx) => deleteFromCollection(tx, 'audioNote', id));
 }

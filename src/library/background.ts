@@ -6,30 +6,19 @@ export class Background {
   private readonly tasks = new Set<Promise<void>>();
   private controller = new AbortController();
 
-  constructor(
-    lanes: number,
-    private readonly onChange: () => void,
-  ) {
+  constructor(lanes: number) {
     this.limit = pLimit(lanes);
-  }
-
-  get pending(): number {
-    return this.tasks.size;
   }
 
   /** Tasks make caches, so a failed one is dropped: whoever needs its result makes it again. */
   add(work: (signal: AbortSignal) => Promise<unknown>): void {
     const { signal } = this.controller;
-    const finish = (): void => {
-      this.tasks.delete(task);
-      this.onChange();
-    };
+    const finish = (): void => void this.tasks.delete(task);
     const task: Promise<void> = this.limit(() => (signal.aborted ? null : work(signal))).then(
       finish,
       finish,
     );
     this.tasks.add(task);
-    this.onChange();
   }
 
   async idle(): Promise<void> {

@@ -7,7 +7,7 @@ import { newId, now } from './ids';
 import type { Library } from './library';
 import { found, groupBy } from './queries';
 import { toJson } from './schema/json';
-import { touchCollection } from './touch';
+import { deleteFromCollection, touchCollection } from './touch';
 
 export interface BatchSummary {
   id: string;
@@ -88,10 +88,18 @@ export async function renameBatch(library: Library, id: string, name: string): P
 }
 
 export async function deleteBatch(library: Library, id: string): Promise<void> {
-  await library.write(async (tx) => {
-    const deleted = await tx.deleteFrom('batch').where('id', '=', id).returningAll().execute();
-    for (const { collectionId } of deleted) await touchCollection(tx, collectionId);
-  });
+  await library.write((tx) => deleteFromCollection(tx, 'batch', id));
+}
+
+/** In the batch's order. */
+export async function listProductIds({ db }: Library, batchId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('product')
+    .select('id')
+    .where('batchId', '=', batchId)
+    .orderBy('position')
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 /** Newest first, with ids only: a list loads each product as it scrolls into view. */

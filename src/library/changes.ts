@@ -77,7 +77,7 @@ async function apply(tx: Db, change: Change): Promise<Change | null> {
   return slotIds.length > 0 ? inverse : null;
 }
 
-/** Runs a step against a copy of the history, which replaces it only if the step commits. */
+/** Runs a step, and puts the history back as it was if the step does not commit. */
 async function step(
   library: Library,
   batchId: string,

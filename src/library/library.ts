@@ -11,8 +11,6 @@ type Events = {
   /** A transaction was committed. */
   changed: undefined;
   photosAdded: Tables['photo'][];
-  /** The amount of background work changed. */
-  activity: undefined;
 };
 
 /** New files on their way in. Those that no committed row claims are removed afterwards. */
@@ -36,15 +34,10 @@ export class Library {
     readonly renderer: Renderer,
   ) {
     this.keeper = new FileKeeper(db, files);
-    this.background = new Background(renderer.lanes, () => this.events.emit('activity'));
+    this.background = new Background(renderer.lanes);
   }
 
-  /** The folder that holds all of this library's files. */
-  get folder(): string {
-    return this.id;
-  }
-
-  pathFor(kind: 'photos' | 'cache' | 'audio' | 'deliveries' | 'outbox', name: string): string {
+  pathFor(kind: 'photos' | 'cache' | 'audio' | 'deliveries', name: string): string {
     return `${this.id}/${kind}/${name}`;
   }
 

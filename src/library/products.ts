@@ -2,7 +2,7 @@ import type { Updateable } from 'kysely';
 import { accept, nameSchema } from '@/domain/text';
 import type { Tables } from './db';
 import type { Library } from './library';
-import { touchCollection, touchProducts } from './touch';
+import { deleteFromCollection, touchProducts } from './touch';
 
 /** Changes a product's own columns. Callers validate the values. */
 export async function updateProduct(
@@ -21,8 +21,5 @@ export async function renameProduct(library: Library, id: string, name: string):
 }
 
 export async function deleteProduct(library: Library, id: string): Promise<void> {
-  await library.write(async (tx) => {
-    const deleted = await tx.deleteFrom('product').where('id', '=', id).returningAll().execute();
-    for (const { collectionId } of deleted) await touchCollection(tx, collectionId);
-  });
+  await library.write((tx) => deleteFromCollection(tx, 'product', id));
 }

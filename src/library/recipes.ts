@@ -7,7 +7,7 @@ import { newId, now } from './ids';
 import type { Library } from './library';
 import { found, groupBy } from './queries';
 import { fromJson, toJson } from './schema/json';
-import { touchCollection } from './touch';
+import { deleteFromCollection, touchCollection } from './touch';
 
 export interface Recipe extends Omit<Tables['recipe'], 'look'> {
   look: Adjust | null;
@@ -45,6 +45,20 @@ export function listRecipes(library: Library, collectionId: string): Promise<Rec
 export async function getRecipe(library: Library, id: string): Promise<Recipe> {
   const [recipe] = await library.read((db) => loadRecipes(db, 'id', id));
   return found(recipe, 'recipe');
+}
+
+/** The name and notes of the recipe that a batch was made from. */
+export async function recipeNotesOf(
+  { db }: Library,
+  batchId: string,
+): Promise<Pick<Recipe, 'name' | 'lightingNotes'>> {
+  const recipe = await db
+    .selectFrom('batch')
+    .innerJoin('recipe', 'recipe.id', 'recipeId')
+    .select(['recipe.name', 'lightingNotes'])
+    .where('batch.id', '=', batchId)
+    .executeTakeFirst();
+  return found(recipe, 'batch');
 }
 
 /** Creates the recipe, or replaces what the editor holds of it. Existing products keep their views. */
@@ -125,7 +139,6 @@ export async function deleteRecipe(library: Library, id: string): Promise<void> 
     if (users > 0) {
       throw new UserError(`This recipe is used by ${count(users, 'product')}, so it has to stay.`);
     }
-    const deleted = await tx.deleteFrom('recipe').where('id', '=', id).returningAll().execute();
-    for (const { collectionId } of deleted) await touchCollection(tx, collectionId);
+    await deleteFromCollection(tx, 'recipe', id);
   });
 }

@@ -7,7 +7,7 @@ import type { Library } from './library';
 import type { Photo } from './model';
 import { pictureOf } from './pictures';
 import { found } from './queries';
-import { touchCollection } from './touch';
+import { deleteFromCollection, touchCollection } from './touch';
 
 export interface Reference {
   id: string;
@@ -72,10 +72,7 @@ export async function labelReference(library: Library, id: string, label: string
 
 /** Recipes lose it. Existing products keep the photo for as long as they use it. */
 export async function deleteReference(library: Library, id: string): Promise<void> {
-  await library.write(async (tx) => {
-    const deleted = await tx.deleteFrom('reference').where('id', '=', id).returningAll().execute();
-    for (const { collectionId } of deleted) await touchCollection(tx, collectionId);
-  });
+  await library.write((tx) => deleteFromCollection(tx, 'reference', id));
 }
 
 export type ReferenceScope = 'product' | 'batch';

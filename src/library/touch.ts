@@ -6,6 +6,20 @@ export async function touchCollection(tx: Db, id: string): Promise<void> {
   await tx.updateTable('collection').set({ updatedAt: now() }).where('id', '=', id).execute();
 }
 
+/** Deletes a row, and records that its collection changed. */
+export async function deleteFromCollection(
+  tx: Db,
+  table: 'audioNote' | 'batch' | 'product' | 'recipe' | 'reference',
+  id: string,
+): Promise<void> {
+  const deleted = await tx
+    .deleteFrom(table)
+    .where('id', '=', id)
+    .returning('collectionId')
+    .execute();
+  for (const { collectionId } of deleted) await touchCollection(tx, collectionId);
+}
+
 /** Records that listings changed, which returns an exported product to ready. */
 export async function touchProducts(tx: Db, ids: readonly string[]): Promise<void> {
   const collectionIds = new Set<string>();

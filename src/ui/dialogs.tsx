@@ -65,6 +65,11 @@ export function confirm({
   ));
 }
 
+/** `what` completes "Delete …?". */
+export function confirmDelete(what: string, text: string): Promise<boolean> {
+  return confirm({ title: `Delete ${what}?`, text, action: 'Delete', danger: true });
+}
+
 interface TextQuestion {
   title: string;
   label: string;

@@ -10,7 +10,6 @@ export const radius = { photo: 6, control: 12, card: 16, round: 999 } as const;
 export const TARGET = 48;
 /** From this window width, screens lay out side by side. */
 export const WIDE = 840;
-export const MOTION_MS = 160;
 
 export const font = {
   regular: 'Inter-Regular',

@@ -1,6 +1,6 @@
 import { gainBetween } from '../look';
 import type { Measures } from '../measures';
-import type { Rgb } from '../pixels';
+import { perChannel, type Rgb } from '../pixels';
 import { toLinear } from '../srgb';
 import { median } from '../statistics';
 import type { Unsure } from './shot';
@@ -33,8 +33,6 @@ const LIGHT = { exposure: 3, warmth: 2.3, green: 0.3, greenPerWarmth: 0.12 };
 /** How far the product may be pushed past its true level to lift a bright backdrop to the mark. */
 const OVERSHOOT = 1.03;
 
-const CHANNELS = [0, 1, 2] as const;
-const perChannel = (value: (channel: 0 | 1 | 2) => number): Rgb => CHANNELS.map(value) as Rgb;
 const linear = (level: number): number => toLinear(Math.max(1, level) / 255);
 const luminance = ([r, g, b]: Rgb): number => 0.2126 * r + 0.7152 * g + 0.0722 * b;
 

@@ -2,8 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isExportable, PRODUCT_STATUSES, STATUS_LABELS, type ProductStatus } from '@/domain/status';
@@ -11,15 +9,13 @@ import { count, tidy } from '@/domain/text';
 import { deleteBatch, renameBatch } from '@/library/batches';
 import type { Batch } from '@/library/model';
 import { getBatch } from '@/library/queries';
-import { askName } from '@/parts/ask-name';
 import { Loaded } from '@/parts/loaded';
 import { routes } from '@/parts/routes';
-import { useAction } from '@/parts/use-action';
+import { useItemMenu } from '@/parts/use-item-menu';
 import { useLibraryQuery } from '@/parts/use-library-query';
 import { useRouteId } from '@/parts/use-route-id';
 import { Button, IconButton } from '@/ui/button';
 import { Choice, type Option } from '@/ui/choice';
-import { confirm, showMenu } from '@/ui/dialogs';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -51,22 +47,13 @@ function Board({ batch }: { batch: Batch }): ReactNode {
   const allReady = ready === products.length;
   const back = routes.collection(batch.collectionId);
 
-  const rename = useAction(async (library) => {
-    const newName = await askName('Rename batch', name);
-    if (newName !== null) await renameBatch(library, id, newName);
+  const openMenu = useItemMenu(batch, {
+    kind: 'batch',
+    warning: `Its ${count(products.length, 'product')}, with their photos and exports, will be deleted from this device.`,
+    rename: renameBatch,
+    remove: deleteBatch,
+    onDeleted: () => router.dismissTo(back),
   });
-  const remove = useAction(async (library) => {
-    const text = `Its ${count(products.length, 'product')}, with their photos and exports, will be deleted from this device.`;
-    if (!(await confirm({ title: `Delete ${name}?`, text, action: 'Delete', danger: true })))
-      return;
-    await deleteBatch(library, id);
-    router.dismissTo(back);
-  });
-  const openMenu = (): void =>
-    showMenu(name, [
-      { title: 'Rename', icon: Pencil, onPress: rename.run },
-      { title: 'Delete', icon: Trash, danger: true, onPress: remove.run },
-    ]);
 
   return (
     <Screen

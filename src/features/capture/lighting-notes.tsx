@@ -1,8 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import type { Library } from '@/library/library';
-import { getBatch } from '@/library/queries';
-import { getRecipe } from '@/library/recipes';
+import { recipeNotesOf } from '@/library/recipes';
 import { useAction } from '@/parts/use-action';
 import { IconButton } from '@/ui/button';
 import { ask } from '@/ui/dialogs';
@@ -10,7 +9,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
 async function showNotes(library: Library, batchId: string): Promise<void> {
-  const recipe = await getRecipe(library, (await getBatch(library, batchId)).recipeId);
+  const recipe = await recipeNotesOf(library, batchId);
   await ask<void>((close) => (
     <Sheet title="Lighting notes" onClose={close}>
       <Text>

@@ -12,7 +12,7 @@ import { routes } from '@/parts/routes';
 import { useAction } from '@/parts/use-action';
 import { useLibraryQuery } from '@/parts/use-library-query';
 import { Button, IconButton } from '@/ui/button';
-import { confirm, showMenu } from '@/ui/dialogs';
+import { confirmDelete, showMenu } from '@/ui/dialogs';
 import { Grid } from '@/ui/grid';
 import { Row } from '@/ui/layout';
 import { Group, ListRow } from '@/ui/list';
@@ -50,7 +50,7 @@ function RecipeCard({ recipe }: { recipe: Recipe }): ReactNode {
   const duplicate = useAction((library) => duplicateRecipe(library, id));
   const remove = useAction(async (library) => {
     const text = 'Its views, notes and recordings are deleted. References stay.';
-    if (await confirm({ title: `Delete ${name}?`, text, action: 'Delete', danger: true })) {
+    if (await confirmDelete(name, text)) {
       await deleteRecipe(library, id);
     }
   });

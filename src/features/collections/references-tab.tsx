@@ -20,7 +20,7 @@ import { useFileDrop } from '@/parts/use-file-drop';
 import { useLibraryQuery } from '@/parts/use-library-query';
 import type { IncomingFile } from '@/platform/files/types';
 import { Button } from '@/ui/button';
-import { confirm, promptText, showMenu } from '@/ui/dialogs';
+import { confirmDelete, promptText, showMenu } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/feedback';
 import { Grid } from '@/ui/grid';
 import { TabPage, useCollectionId } from '@/parts/collection-tab';
@@ -45,7 +45,7 @@ export function ReferencesTab(): ReactNode {
   });
   const remove = useAction(async (library, reference: Reference) => {
     const text = 'Recipes lose it. Products that already use it keep it.';
-    if (await confirm({ title: 'Delete this reference?', text, action: 'Delete', danger: true })) {
+    if (await confirmDelete('this reference', text)) {
       await deleteReference(library, reference.id);
     }
   });

@@ -25,7 +25,7 @@ import { useRouteId } from '@/parts/use-route-id';
 import { useShortcuts } from '@/parts/use-shortcuts';
 import { Workbench } from '@/parts/workbench';
 import { Button, IconButton, ToolButton } from '@/ui/button';
-import { confirm, showMenu } from '@/ui/dialogs';
+import { confirmDelete, showMenu } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/feedback';
 import { Row } from '@/ui/layout';
 import { goBack, Neutral, Screen } from '@/ui/screen';
@@ -84,13 +84,8 @@ function Compare({ product, slot, first }: SlotInProduct & { first: Candidate })
     setSlotReference(library, slot.id, shown.photo, scope),
   );
   const remove = useAction(async (library) => {
-    const question = {
-      title: 'Delete this photo?',
-      text: 'This cannot be undone.',
-      action: 'Delete',
-      danger: true,
-    };
-    if (await confirm(question)) await deleteCandidates(library, [shown.id]);
+    if (await confirmDelete('this photo', 'This cannot be undone.'))
+      await deleteCandidates(library, [shown.id]);
   });
   const openMenu = (): void =>
     showMenu(`Photo ${index + 1}`, [

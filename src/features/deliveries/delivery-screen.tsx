@@ -18,7 +18,7 @@ import { useLibraryQuery } from '@/parts/use-library-query';
 import { useRouteId } from '@/parts/use-route-id';
 import { prepareShare } from '@/platform/share';
 import { Button, IconButton } from '@/ui/button';
-import { ask, confirm } from '@/ui/dialogs';
+import { ask, confirmDelete } from '@/ui/dialogs';
 import { Grid } from '@/ui/grid';
 import { Group, ListRow } from '@/ui/list';
 import { goBack, Screen } from '@/ui/screen';
@@ -68,8 +68,7 @@ function Detail({ deliveries }: { deliveries: Delivery[] }): ReactNode {
   });
   const remove = useAction(async (library) => {
     const text = 'The exported files are deleted. Your photos and edits stay.';
-    if (!(await confirm({ title: 'Delete this export?', text, action: 'Delete', danger: true })))
-      return;
+    if (!(await confirmDelete('this export', text))) return;
     await deleteDeliveries(
       library,
       deliveries.map(({ id }) => id),

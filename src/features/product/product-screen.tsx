@@ -2,24 +2,20 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { isExportable, viewsLeft } from '@/domain/status';
 import { count } from '@/domain/text';
-import { listBatches } from '@/library/batches';
+import { listProductIds } from '@/library/batches';
 import type { Product } from '@/library/model';
 import { deleteProduct, renameProduct } from '@/library/products';
 import { getProduct } from '@/library/queries';
-import { askName } from '@/parts/ask-name';
 import { Loaded } from '@/parts/loaded';
 import { StatusBadge } from '@/parts/product-summary';
 import { routes } from '@/parts/routes';
-import { useAction } from '@/parts/use-action';
+import { useItemMenu } from '@/parts/use-item-menu';
 import { useLibraryQuery } from '@/parts/use-library-query';
 import { useRouteId } from '@/parts/use-route-id';
 import { Button, IconButton } from '@/ui/button';
-import { confirm, showMenu } from '@/ui/dialogs';
 import { ProgressBar } from '@/ui/feedback';
 import { Column, Row, useWide } from '@/ui/layout';
 import { Group, ListRow } from '@/ui/list';
@@ -35,27 +31,17 @@ export function ProductScreen(): ReactNode {
 function ProductPage({ product }: { product: Product }): ReactNode {
   const { id, name, status, progress, slots, batchId, collectionId } = product;
   const wide = useWide();
-  const batches = useLibraryQuery(listBatches, collectionId).data;
-  const siblings = batches?.find((batch) => batch.id === batchId)?.productIds ?? [];
+  const siblings = useLibraryQuery(listProductIds, batchId).data ?? [];
   const next = siblings[siblings.indexOf(id) + 1];
   const back = routes.collection(collectionId);
 
-  const rename = useAction(async (library) => {
-    const newName = await askName('Rename product', name);
-    if (newName !== null) await renameProduct(library, id, newName);
+  const openMenu = useItemMenu(product, {
+    kind: 'product',
+    warning: 'Its photos, recordings and exports are deleted from this device.',
+    rename: renameProduct,
+    remove: deleteProduct,
+    onDeleted: () => goBack(back),
   });
-  const remove = useAction(async (library) => {
-    const text = 'Its photos, recordings and exports are deleted from this device.';
-    if (!(await confirm({ title: `Delete ${name}?`, text, action: 'Delete', danger: true })))
-      return;
-    await deleteProduct(library, id);
-    goBack(back);
-  });
-  const openMenu = (): void =>
-    showMenu(name, [
-      { title: 'Rename', icon: Pencil, onPress: rename.run },
-      { title: 'Delete', icon: Trash, danger: true, onPress: remove.run },
-    ]);
 
   return (
     <Screen

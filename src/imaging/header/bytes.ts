@@ -35,6 +35,15 @@ export function textAt(bytes: Uint8Array, offset: number, length: number): strin
   return String.fromCharCode(...bytes.subarray(offset, offset + length));
 }
 
+export function ascii(text: string): number[] {
+  return Array.from(text, (letter) => letter.charCodeAt(0));
+}
+
+/** The four bytes of a 32-bit number, highest first. */
+export function word(value: number): number[] {
+  return [24, 16, 8, 0].map((shift) => (value >> shift) & 255);
+}
+
 export function viewOf(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }

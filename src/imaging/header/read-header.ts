@@ -6,7 +6,7 @@ import {
   type PhotoFormat,
   type PhotoHeader,
 } from '@/domain/photo-format';
-import { damaged, readerOf, type Container, type Readable } from './bytes';
+import { ascii, damaged, readerOf, type Container, type Readable } from './bytes';
 import { isSrgb, readColourSpace, type ColourSpace } from './colour-space';
 import { readExif } from './exif';
 import { readHeif } from './heif';
@@ -29,7 +29,7 @@ export interface FullHeader extends PhotoHeader {
 
 const READERS = { jpeg: readJpeg, png: readPng, webp: readWebp, heic: readHeif, avif: readHeif };
 /** No format knows this tag, and PNG takes its letter case to mean that it may be skipped. */
-const UNKNOWN_TAG = Uint8Array.from('skIp', (letter) => letter.charCodeAt(0));
+const UNKNOWN_TAG = ascii('skIp');
 
 function checkSize(format: PhotoFormat, { width, height }: Size): void {
   if (!(width > 0 && height > 0)) throw damaged();

@@ -1,6 +1,6 @@
 import type { Size } from '@/domain/geometry';
 import type { JpegPlan } from '@/domain/render-plan';
-import { joinBytes, readableBytes, readerOf } from '../header/bytes';
+import { ascii, joinBytes, readableBytes, readerOf } from '../header/bytes';
 import { readSegments } from '../header/jpeg';
 import type { Jpeg } from '../types';
 import { SRGB_PROFILE } from './profiles';
@@ -15,7 +15,7 @@ const GUESSES = 2;
 const PROFILE_LENGTH = SRGB_PROFILE.length + 16;
 const PROFILE_SEGMENT = joinBytes([
   Uint8Array.of(0xff, 0xe2, PROFILE_LENGTH >> 8, PROFILE_LENGTH & 255),
-  Uint8Array.from('ICC_PROFILE\0\x01\x01', (letter) => letter.charCodeAt(0)),
+  Uint8Array.from(ascii('ICC_PROFILE\0\x01\x01')),
   SRGB_PROFILE,
 ]);
 

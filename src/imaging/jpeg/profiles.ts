@@ -1,7 +1,5 @@
-import { joinBytes } from '../header/bytes';
+import { ascii, joinBytes, word } from '../header/bytes';
 
-const ascii = (text: string): number[] => Array.from(text, (letter) => letter.charCodeAt(0));
-const word = (value: number): number[] => [24, 16, 8, 0].map((shift) => (value >> shift) & 255);
 const fixed = (values: number[]): number[] => values.flatMap((n) => word(Math.round(n * 65536)));
 const typed = (type: string, ...body: number[][]): number[] =>
   [ascii(type), word(0), ...body].flat();

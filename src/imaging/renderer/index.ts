@@ -4,7 +4,7 @@ import { systemCopy } from '@/platform/codec/phone';
 import { MAX_DECODED_PIXELS } from '@/platform/codec/types';
 import type { LocalFile } from '@/platform/files/types';
 import { readableBytes, undecodable, type Readable } from '../header/bytes';
-import { probe, readBare, readHeader } from '../header/read-header';
+import { probe, readBare, readHeader, type FullHeader } from '../header/read-header';
 import { encodeJpeg } from '../jpeg/encode';
 import { readSamples, renderPlans, type Open, type Original } from '../original';
 import { layOutSheet } from '../scene/sheet';
@@ -14,17 +14,18 @@ import { skiaOriginal } from '../skia/skia-original';
 import type { Renderer } from '../types';
 import { createLanes } from './lanes';
 
-async function decode(file: Readable): Promise<Original> {
-  const header = await readHeader(file);
+async function decode(file: Readable, known?: FullHeader): Promise<Original> {
+  const header = known ?? (await readHeader(file));
   return skiaOriginal(await readBare(file, header), header);
 }
 
 function opener(file: LocalFile): Open {
   return async () => {
-    const { format, width, height } = await probe(file);
+    const header = await readHeader(file);
+    const { format, width, height } = header;
     // Skia has no HEIC or AVIF decoder, and cannot decode at a smaller size.
     if (format !== 'heic' && format !== 'avif' && width * height <= MAX_DECODED_PIXELS)
-      return decode(file);
+      return decode(file, header);
     const copy = await systemCopy(file).catch(undecodable);
     return decode(copy).finally(() => copy.discard());
   };

@@ -1,7 +1,8 @@
 import { chain, clamp, type Size } from '@/domain/geometry';
 import { seededRandom } from '@/domain/look-effects';
-import { newPixels, type Box, type Pixels, type Rgb } from '@/domain/pixels';
+import { newPixels, perChannel, type Box, type Pixels, type Rgb } from '@/domain/pixels';
 import { pictureToSource, type RenderPlan } from '@/domain/render-plan';
+import { mean } from '@/domain/statistics';
 import { sourceToPlate, type Plate } from './plate';
 
 /**
@@ -43,14 +44,6 @@ function locator(plan: RenderPlan, plate: Plate, photo: Box): Locate {
   };
 }
 
-function perChannel(valueOf: (channel: number) => number): Rgb {
-  return [valueOf(0), valueOf(1), valueOf(2)];
-}
-
-function mean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 /** The mean of the middle half, which keeps a gradient and ignores a hook or a speck. */
 function middleMean(values: number[]): number {
   const cut = Math.floor((values.length + 1) / 4);
@@ -64,7 +57,7 @@ function carried(edge: Rgb[], place: number, distance: number): Rgb {
     { length: 2 * reach + 1 },
     (_, index) => edge[clamp(place - reach + index, 0, edge.length - 1)]!,
   );
-  return perChannel((channel) => middleMean(near.map((colour) => colour[channel]!)));
+  return perChannel((channel) => middleMean(near.map((colour) => colour[channel])));
 }
 
 /** Adds lines before and after, carried out from the first and the last. */

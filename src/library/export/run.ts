@@ -4,17 +4,17 @@ import { stopIfCancelled } from '@/domain/errors';
 import type { Size } from '@/domain/geometry';
 import type { SheetCell } from '@/imaging/types';
 import type { Db, Tables } from '../db';
+import type { DeliveryFile } from '../deliveries';
 import { newId, now } from '../ids';
 import type { IngestOptions } from '../ingest';
 import type { Library, Stage } from '../library';
 import type { Product } from '../model';
 import { openOriginal } from '../pictures';
 import { found } from '../queries';
+import { recipeNotesOf } from '../recipes';
 import { toJson } from '../schema/json';
 import type { ExportOptions } from './options';
 import { notesFor, planExport, type PlannedProduct } from './plan';
-
-type DeliveryFile = Tables['deliveryFile'];
 
 interface Run {
   library: Library;
@@ -93,16 +93,11 @@ async function writeProduct(
     });
   }
   if (options.notes) {
-    const recipe = await library.db
-      .selectFrom('batch')
-      .innerJoin('recipe', 'recipe.id', 'recipeId')
-      .select(['recipe.name', 'lightingNotes'])
-      .where('batch.id', '=', product.batchId)
-      .executeTakeFirst();
+    const recipe = await recipeNotesOf(library, product.batchId);
     files.push(
       await save(
         row('notes', `${stem}-notes.txt`, files.length),
-        strToU8(notesFor(planned, found(recipe, 'product'))),
+        strToU8(notesFor(planned, recipe)),
       ),
     );
   }

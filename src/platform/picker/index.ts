@@ -17,11 +17,7 @@ function filesOf({ assets }: ImagePickerResult): IncomingFile[] {
 
 async function pickFiles(mimeTypes: string[]): Promise<IncomingFile[]> {
   const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes });
-  return (result ?? []).map((file) => {
-    const picked = incomingFile(file.uri, file.name);
-    // iOS hands over a copy. Android hands over the maker's own document, which must stay.
-    return file.uri.startsWith('file:') ? picked : { ...picked, discard: () => undefined };
-  });
+  return (result ?? []).map((file) => incomingFile(file.uri, file.name));
 }
 
 export const picker: Picker = {
